@@ -1,0 +1,3 @@
+import type { recipients as english } from '../en/recipients';
+
+export const recipients: typeof english = {};

@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Home: undefined;
+  Compose: undefined;
+  Schedule: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  GuardianPicker: undefined;
+  ContactPicker: undefined;
+  RecipientList: undefined;
+  /** `requestedAt` is an ISO timestamp, or null for "Send now". */
+  Review: { requestedAt: string | null };
+  /** `reviewedScheduledAt` is the send time that the review displayed, or null for an immediate send. */
+  SendResult: { batchId: string; reviewedScheduledAt: string | null; isEarlierSubmission?: boolean };
+  BatchDetail: { batchId: string };
+  /** `date` is YYYY-MM-DD in the academy's time zone. */
+  HistoryDetail: { date: string };
+};
