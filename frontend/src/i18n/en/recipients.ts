@@ -1,1 +1,4 @@
-export const recipients = {};
+export const recipients = {
+  guardianLabel: '{{students}}’s {{guardian}}',
+  unnamedGuardian: 'guardian',
+};
