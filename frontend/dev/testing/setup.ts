@@ -1,0 +1,42 @@
+import { format } from 'node:util';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+const START_TIME = new Date('2027-01-11T15:42:00+09:00');
+
+let consoleMessages: string[] = [];
+
+function recordConsoleMessage(...args: unknown[]) {
+  consoleMessages.push(format(...args));
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: START_TIME });
+  await AsyncStorage.clear();
+  consoleMessages = [];
+  jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected console output:\n${consoleMessages.join('\n\n')}`);
+  }
+});

@@ -1,0 +1,34 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['src/api/generated', '**/dist', '**/.expo', 'test-results']),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-default-export': 'error',
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }] },
+      ],
+    },
+  },
+  {
+    // Playwright's fixture callback is named `use`, which this rule reads as the React hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);
