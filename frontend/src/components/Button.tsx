@@ -1,0 +1,91 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { foreground: colors.textOnDark, background: colors.action },
+  secondary: tones.action,
+  destructive: { foreground: colors.textOnDark, background: colors.destructive },
+  destructiveTint: tones.danger,
+  neutral: tones.neutral,
+};
+
+const DISABLED_COLORS = { foreground: colors.textTertiary, background: colors.fill };
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  size?: 'large' | 'small';
+  icon?: IconName;
+  isLoading?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+  testID,
+}: Props): ReactElement {
+  const { foreground, background } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const isLarge = size === 'large';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      hitSlop={isLarge ? undefined : spacing.xs}
+      onPress={onPress}
+      style={[styles.button, styles[size], { backgroundColor: background }, style]}
+      testID={testID}
+    >
+      {isLoading && <ActivityIndicator color={foreground} />}
+      {!isLoading && icon && <Icon name={icon} size={isLarge ? 18 : 16} color={foreground} />}
+      <Text variant={isLarge ? 'button' : 'label'} color={foreground} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Lays buttons out at equal widths. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
+  large: {
+    minHeight: sizes.button,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
+  small: { minHeight: 44, gap: 6, paddingHorizontal: spacing.sm, borderRadius: radii.input },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii } from '../theme';
+import { Touchable } from './Touchable';
+
+export const CARD_PADDING = 14;
+
+type Props = {
+  children: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function Card({ onPress, accessibilityLabel, style, ...viewProps }: Props): ReactElement {
+  const sharedProps = { 'aria-label': accessibilityLabel, style: [cardStyle, style], ...viewProps };
+  return onPress ? <Touchable onPress={onPress} {...sharedProps} /> : <View {...sharedProps} />;
+}
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: CARD_PADDING,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    backgroundColor: colors.cardBackground,
+  },
+  divider: { height: 1, backgroundColor: colors.divider },
+});
+
+/** For a `Touchable` that needs more accessibility props than `Card` takes. */
+export const cardStyle = styles.card;

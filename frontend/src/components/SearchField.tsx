@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, radii, sizes, typography } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { inputTextStyle } from './TextField';
+
+type Props = { value: string; onChangeText: (value: string) => void; placeholder: string; testID?: string };
+
+export function SearchField({ value, onChangeText, placeholder, testID }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.frame, isFocused && styles.focused]}>
+      <Icon name="search" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={2}
+        onBlur={() => setIsFocused(false)}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textTertiary}
+        style={[inputTextStyle, styles.input]}
+        testID={testID}
+        value={value}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="x-circle"
+          size={18}
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.input,
+    backgroundColor: colors.cardBackground,
+  },
+  focused: { borderColor: colors.action },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, fontSize: typography.body.fontSize },
+});
