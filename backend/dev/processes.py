@@ -1,0 +1,77 @@
+"""Child processes and ports for development, tests and benchmarks."""
+
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from pathlib import Path
+
+from dev.settings import build_environment
+from kkachi.config import Settings
+
+BACKEND_DIRECTORY = Path(__file__).parents[1]
+LOOPBACK_HOST = "127.0.0.1"
+START_TIMEOUT_SECONDS = 60
+STOP_TIMEOUT_SECONDS = 10
+POLL_INTERVAL_SECONDS = 0.05
+
+Process = subprocess.Popen[bytes]
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        port: int = listener.getsockname()[1]
+        return port
+
+
+def is_port_open(port: int) -> bool:
+    with socket.socket() as probe:
+        return probe.connect_ex((LOOPBACK_HOST, port)) == 0
+
+
+def wait_for_port(port: int, process: Process) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while not is_port_open(port):
+        if process.poll() is not None:
+            raise ChildProcessError(f"{process.args!r} exited with code {process.returncode}")
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Nothing listens on port={port} after {START_TIMEOUT_SECONDS} s")
+        time.sleep(POLL_INTERVAL_SECONDS)
+
+
+@contextmanager
+def run_python_module(
+    arguments: list[str], environment: Mapping[str, str], *, quiet: bool = False
+) -> Iterator[Process]:
+    """Run `python -m <arguments>` until the context exits. `quiet` discards its output."""
+    output = subprocess.DEVNULL if quiet else None
+    process = subprocess.Popen(
+        [sys.executable, "-m", *arguments],
+        cwd=BACKEND_DIRECTORY,
+        env=environment,
+        stdin=subprocess.DEVNULL,
+        stdout=output,
+        stderr=output,
+    )
+    try:
+        yield process
+    finally:
+        process.terminate()
+        try:
+            process.wait(STOP_TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired:
+            process.kill()
+            process.wait()
+
+
+@contextmanager
+def run_api(
+    settings: Settings, *, port: int, factory: str = "kkachi.main:create_production_app", quiet: bool = False
+) -> Iterator[Process]:
+    """Serve the application that `factory` returns on loopback."""
+    arguments = ["uvicorn", "--factory", factory, "--host", LOOPBACK_HOST, "--port", str(port)]
+    with run_python_module(arguments, build_environment(settings), quiet=quiet) as process:
+        wait_for_port(port, process)
+        yield process

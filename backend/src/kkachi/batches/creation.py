@@ -1,0 +1,172 @@
+"""Previewing and creating a batch. Both run the same validation."""
+
+import hashlib
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from celery import Celery
+from sqlalchemy import func, insert, select
+from sqlalchemy.orm import Session
+
+from kkachi.academies.models import Academy
+from kkachi.auth.models import StaffAccount
+from kkachi.batches.addressees import resolve_addressees
+from kkachi.batches.history import get_batch, is_scheduled_between
+from kkachi.batches.message import Message, prepare_message, render_body
+from kkachi.batches.models import BatchState, MessageBatch, Recipient, RecipientStatus
+from kkachi.batches.schemas import Addressee, BatchPreviewResponse, BatchRequest, BatchResponse
+from kkachi.batches.send_time import SendTime, plan_send_time
+from kkachi.delivery.jobs import enqueue_senders
+from kkachi.errors import ConflictError, ErrorCode
+from kkachi.events.publisher import publish_after_commit
+from kkachi.events.schemas import BatchEvent
+from kkachi.media.service import mark_images_attached, validate_image_keys
+
+
+@dataclass(frozen=True)
+class BatchPlan:
+    message: Message
+    image_keys: list[str]
+    addressees: list[Addressee]
+    send_time: SendTime
+
+    @property
+    def is_immediate(self) -> bool:
+        return self.send_time.requested_at is None
+
+
+def preview_batch(
+    session: Session, *, academy: Academy, request: BatchRequest, now: datetime
+) -> BatchPreviewResponse:
+    plan = plan_batch(session, academy=academy, request=request, now=now)
+    return BatchPreviewResponse(
+        body=plan.message.body,
+        title=plan.message.title,
+        type=plan.message.type,
+        byte_count=plan.message.byte_count,
+        recipient_count=len(plan.addressees),
+        recipients=plan.addressees,
+        requested_at=plan.send_time.requested_at,
+        scheduled_at=plan.send_time.scheduled_at,
+        adjustment_reason=plan.send_time.adjustment_reason,
+        duplicate_phones=find_duplicate_phones(session, academy=academy, plan=plan),
+    )
+
+
+def create_batch(
+    session: Session,
+    celery: Celery,
+    *,
+    staff: StaffAccount,
+    request: BatchRequest,
+    idempotency_key: str | None,
+    now: datetime,
+) -> BatchResponse:
+    request_digest = hashlib.sha256(request.model_dump_json().encode()).hexdigest()
+    if idempotency_key is not None:
+        earlier_batch_id = find_earlier_submission(
+            session,
+            academy_id=staff.academy_id,
+            idempotency_key=idempotency_key,
+            request_digest=request_digest,
+        )
+        if earlier_batch_id is not None:
+            return get_batch(session, academy_id=staff.academy_id, batch_id=earlier_batch_id)
+
+    plan = plan_batch(session, academy=staff.academy, request=request, now=now)
+    batch = MessageBatch(
+        academy_id=staff.academy_id,
+        created_by=staff.id,
+        body=plan.message.body,
+        title=plan.message.title,
+        type=plan.message.type,
+        image_keys=plan.image_keys,
+        requested_at=plan.send_time.requested_at,
+        scheduled_at=plan.send_time.scheduled_at,
+        state=BatchState.SENDING if plan.is_immediate else BatchState.SCHEDULED,
+        created_at=now,
+        idempotency_key=idempotency_key,
+        request_digest=request_digest,
+    )
+    session.add(batch)
+    session.flush()
+    insert_recipients(session, batch_id=batch.id, plan=plan, now=now)
+    mark_images_attached(session, plan.image_keys)
+    response = get_batch(session, academy_id=staff.academy_id, batch_id=batch.id)
+    publish_after_commit(session, staff.academy_id, BatchEvent(batch_ids=[batch.id]))
+    session.commit()
+    if plan.is_immediate:
+        enqueue_senders(celery, text_count=len(plan.addressees))
+    return response
+
+
+def plan_batch(session: Session, *, academy: Academy, request: BatchRequest, now: datetime) -> BatchPlan:
+    addressees = resolve_addressees(session, academy_id=academy.id, requests=request.recipients)
+    validate_image_keys(session, academy=academy, image_keys=request.image_keys)
+    message = prepare_message(
+        body=request.body,
+        title=request.title,
+        image_count=len(request.image_keys),
+        student_name_lists=[addressee.student_names for addressee in addressees],
+    )
+    send_time = plan_send_time(request.requested_at, academy=academy, now=now)
+    return BatchPlan(message, request.image_keys, addressees, send_time)
+
+
+def find_earlier_submission(
+    session: Session, *, academy_id: UUID, idempotency_key: str, request_digest: str
+) -> UUID | None:
+    # A concurrent request with the same key waits here until the first one has committed or failed.
+    session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(f"{academy_id}:{idempotency_key}", 0)))
+    )
+    batch = session.scalar(
+        select(MessageBatch).where(
+            MessageBatch.academy_id == academy_id, MessageBatch.idempotency_key == idempotency_key
+        )
+    )
+    if batch is None:
+        return None
+    if batch.request_digest != request_digest:
+        raise ConflictError(
+            ErrorCode.IDEMPOTENCY_KEY_REUSED,
+            f"idempotency_key already created batch_id={batch.id} from a different request",
+            batch_id=batch.id,
+        )
+    return batch.id
+
+
+def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now: datetime) -> None:
+    rows = [
+        {
+            **addressee.model_dump(by_alias=False),
+            "batch_id": batch_id,
+            "index": index,
+            "rendered_body": render_body(plan.message.body, addressee.student_names),
+            "status": RecipientStatus.SCHEDULED,
+            "updated_at": now,
+            "next_attempt_at": now if plan.is_immediate else None,
+        }
+        for index, addressee in enumerate(plan.addressees)
+    ]
+    session.execute(insert(Recipient).execution_options(render_nulls=True), rows)
+
+
+def find_duplicate_phones(session: Session, *, academy: Academy, plan: BatchPlan) -> list[str]:
+    day_start, day_end = academy.get_day_range(academy.get_local_date(plan.send_time.scheduled_at))
+    rows = session.execute(
+        select(Recipient.phone, Recipient.rendered_body)
+        .join(Recipient.batch)
+        .where(
+            is_scheduled_between(academy, day_start, day_end),
+            Recipient.phone.in_([addressee.phone for addressee in plan.addressees]),
+            Recipient.status.in_([RecipientStatus.SCHEDULED, RecipientStatus.SENT]),
+        )
+    )
+    existing_texts = {(phone, rendered_body) for phone, rendered_body in rows}
+    return [
+        addressee.phone
+        for addressee in plan.addressees
+        if (addressee.phone, render_body(plan.message.body, addressee.student_names)) in existing_texts
+    ]

@@ -1,0 +1,34 @@
+"""The Celery application and the calls that enqueue its tasks."""
+
+import structlog
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from kkachi.config import Settings
+
+SEND_TASK_NAME = "kkachi.send_due_texts"
+# The dispatcher enqueues senders again while any text is due, so an unstarted one can be dropped.
+SENDER_EXPIRY_SECONDS = 2
+
+logger = structlog.get_logger()
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("kkachi", broker=str(settings.redis_url), set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        task_ignore_result=True,
+    )
+    return celery
+
+
+def get_heartbeat_key(settings: Settings) -> str:
+    return f"{settings.redis_key_prefix}worker-heartbeat"
+
+
+def enqueue_senders(celery: Celery, *, text_count: int) -> None:
+    """Start sending `text_count` due texts. With Redis down, the dispatcher finds them later."""
+    try:
+        celery.send_task(SEND_TASK_NAME, expires=SENDER_EXPIRY_SECONDS, retry=False)
+    except OperationalError:
+        logger.warning("sender_enqueue_failed", text_count=text_count)

@@ -1,0 +1,8 @@
+"""Imports every model, so that `Base.metadata` is complete and relationships resolve."""
+
+import kkachi.academies.models
+import kkachi.attendance.models
+import kkachi.auth.models
+import kkachi.batches.models
+import kkachi.media.models
+import kkachi.roster.models  # noqa: F401

@@ -1,0 +1,64 @@
+"""Dated class sessions: generated ahead from the weekly timetables, and read by day."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, exists, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from kkachi.academies.models import Academy
+from kkachi.roster.models import AcademyClass, ClassSession, Closure, TimetableSlot
+from kkachi.roster.schemas import ClassSessionResponse
+
+GENERATED_DAY_COUNT = 60
+
+# Both conditions need `ClassSession` joined to `AcademyClass`.
+IS_DURING_CLOSURE = exists().where(
+    Closure.academy_id == AcademyClass.academy_id,
+    ClassSession.date.between(Closure.first_date, Closure.last_date),
+)
+IS_SESSION_HELD = and_(~ClassSession.is_cancelled, or_(ClassSession.is_makeup, ~IS_DURING_CLOSURE))
+
+
+def list_held_sessions(session: Session, *, academy_id: UUID, day: date) -> list[ClassSessionResponse]:
+    rows = session.execute(
+        select(
+            ClassSession.id,
+            ClassSession.class_id,
+            AcademyClass.name.label("class_name"),
+            ClassSession.start_time,
+        )
+        .join(AcademyClass)
+        .where(AcademyClass.academy_id == academy_id, ClassSession.date == day, IS_SESSION_HELD)
+        .order_by(ClassSession.start_time, AcademyClass.name)
+    )
+    return [ClassSessionResponse.model_validate(row) for row in rows]
+
+
+def generate_sessions(
+    session: Session, *, academy_id: UUID, first_date: date, day_count: int = GENERATED_DAY_COUNT
+) -> None:
+    """Add the timetables' missing sessions; a cancelled one stays cancelled. The caller commits."""
+    slots = session.scalars(
+        select(TimetableSlot)
+        .join(AcademyClass)
+        .where(AcademyClass.academy_id == academy_id, AcademyClass.active)
+        # A concurrent timetable edit waits, and then removes the sessions of the slots that it deletes.
+        .with_for_update(read=True, of=TimetableSlot)
+    ).all()
+    days = [first_date + timedelta(days=offset) for offset in range(day_count)]
+    rows = [
+        {"class_id": slot.class_id, "date": day, "start_time": slot.start_time}
+        for day in days
+        for slot in slots
+        if slot.weekday == day.weekday()
+    ]
+    if rows:
+        session.execute(insert(ClassSession).on_conflict_do_nothing(), rows)
+
+
+def generate_upcoming_sessions(session: Session, *, now: datetime) -> None:
+    for academy in session.scalars(select(Academy)).all():
+        generate_sessions(session, academy_id=academy.id, first_date=academy.get_local_date(now))
+        session.commit()
