@@ -9,6 +9,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// jest-expo's mocks of these modules return undefined, and its fonts never load.
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -24,7 +27,11 @@ const START_TIME = new Date('2027-01-11T15:42:00+09:00');
 let consoleMessages: string[] = [];
 
 function recordConsoleMessage(...args: unknown[]) {
-  consoleMessages.push(format(...args));
+  const message = format(...args);
+  // react-native-modal uses this deprecated API.
+  if (!message.startsWith('InteractionManager has been deprecated')) {
+    consoleMessages.push(message);
+  }
 }
 
 beforeEach(async () => {

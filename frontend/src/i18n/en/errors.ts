@@ -1,1 +1,45 @@
-export const errors = {};
+import type { ErrorCode } from '../../api/generated/types.gen';
+
+export const errors = {
+  timeout: 'The server is taking too long to respond.',
+  tooManyAttemptsWithDelay_one: 'Too many attempts. Try again in 1 minute.',
+  tooManyAttemptsWithDelay_other: 'Too many attempts. Try again in {{count}} minutes.',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved attendance and your draft are safe.',
+    restart: 'Restart Kkachi',
+  },
+  codes: {
+    invalidRequest: 'That couldn’t be saved. Check what you entered and try again.',
+    notFound: 'This is no longer available. Refresh and try again.',
+    payloadTooLarge:
+      'That is too large to send. A photo can be up to 300 KB, and a message can have up to 1,000 recipients.',
+    serviceUnavailable: 'The server isn’t available right now. Try again in a moment.',
+    internalError: 'Something went wrong. Try again in a moment.',
+    unauthorized: 'Your session has ended. Sign in again to continue.',
+    wrongCredentials: 'Wrong credentials. Check your username and password.',
+    accountDisabled: 'Account disabled. Ask your academy administrator to turn it back on.',
+    academyNotRegistered: 'Academy not registered. Check the academy code.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    invalidStatusTransition: 'That status can’t be chosen now. Refresh and try again.',
+    futureDate: 'Attendance can’t be marked for a future date. Check your phone’s date and time.',
+    invalidPhone: 'One of the numbers isn’t a Korean mobile number. Use numbers that start with 010.',
+    noRecipients: 'Add at least one recipient.',
+    tooManyRecipients: 'A message can have up to 1,000 recipients. Remove some and try again.',
+    guardianNotFound: 'Some guardians are no longer on the roster. Remove them and try again.',
+    blankBody: 'The message would be blank for some recipients. Add some text.',
+    bodyTooLong: 'The message is over 2,000 bytes. Shorten it and try again.',
+    titleTooLong: 'The title is over 40 bytes. Shorten it and try again.',
+    placeholderInTitle: '[Student] works only in the message. Remove it from the title.',
+    unsupportedCharacters:
+      'Some characters, such as emoji, can’t be sent in a text. Remove them and try again.',
+    leadTimeBelowMinimum: 'Choose a time at least 5 minutes from now.',
+    leadTimeAboveMaximum: 'Choose a time within the next 90 days.',
+    idempotencyKeyReused: 'This message was already submitted. Check History before sending it again.',
+    batchNotCancellable: 'This message has started sending and can’t be cancelled.',
+    mmsNotSubscribed: 'Your academy doesn’t have MMS. Remove the photos to send this message.',
+    tooManyImages: 'A message can have up to 3 photos.',
+    imageNotFound: 'A photo is no longer available. Attach it again.',
+    invalidImage: 'A photo couldn’t be read. Remove it and choose another.',
+  } satisfies Record<ErrorCode, string>,
+};

@@ -1,0 +1,32 @@
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+import { isOnline } from './connection';
+import { client } from './generated/client.gen';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The axios instance behind every generated API function. */
+export const httpClient = client.instance;
+
+export function isAuthRequest(config: InternalAxiosRequestConfig): boolean {
+  return /\/auth\/[a-z-]+$/.test(config.url ?? '');
+}
+
+function rejectOfflineWrite(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  // Reads and token refreshes pass, because they are how the app learns that the server is back.
+  if (!isOnline() && config.method !== 'get' && !isAuthRequest(config)) {
+    throw new AxiosError(
+      `${config.method} ${config.url} blocked while offline`,
+      AxiosError.ERR_NETWORK,
+      config,
+    );
+  }
+  return config;
+}
+
+client.setConfig({ timeout: REQUEST_TIMEOUT_MS });
+httpClient.interceptors.request.use(rejectOfflineWrite);
+
+export function setApiUrl(apiUrl: string): void {
+  client.setConfig({ baseURL: apiUrl });
+}

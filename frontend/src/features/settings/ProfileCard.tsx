@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Card, Pill, Text } from '../../components';
+import { useAcademy, useCurrentStaff } from '../../session/account';
+import { colors, spacing } from '../../theme';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, role } = useCurrentStaff();
+  const academy = useAcademy();
+  return (
+    <Card style={styles.card}>
+      <Avatar name={displayName} size={56} isSolid />
+      <View style={styles.names}>
+        <Text variant="heading">{displayName}</Text>
+        <Text variant="caption" color={colors.textTertiary}>
+          {academy.name}
+        </Text>
+      </View>
+      <Pill label={t(`settings.roles.${role}`)} tone="brand" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  names: { flex: 1 },
+});
