@@ -1,6 +1,58 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader, EmptyState, ErrorState, Screen, SkeletonList } from '../../components';
+import { useServices } from '../../services';
+import { ContactPicker } from './contacts/ContactPicker';
+import { LimitedAccessNotice } from './contacts/LimitedAccessNotice';
+import { OtherSourceButtons } from './contacts/OtherSourceButtons';
+import { useAddressBook } from './contacts/useAddressBook';
 
 export function ContactPickerScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation();
+  const { systemSettings } = useServices();
+  const { data: addressBook, isPending, refetch } = useAddressBook();
+
+  const notice = addressBook?.permission === 'limited' && (
+    <LimitedAccessNotice onAccessChange={() => void refetch()} />
+  );
+
+  if (addressBook && addressBook.options.length > 0) {
+    return <ContactPicker options={addressBook.options} notice={notice} />;
+  }
+
+  function renderState(): ReactElement {
+    if (isPending) return <SkeletonList rowCount={6} />;
+    if (!addressBook) {
+      return <ErrorState message={t('recipients.contactPicker.readFailed')} onRetry={() => void refetch()} />;
+    }
+    if (addressBook.permission === 'denied') {
+      return (
+        <EmptyState
+          icon="book"
+          title={t('recipients.contactPicker.deniedTitle')}
+          message={t('recipients.contactPicker.deniedMessage')}
+          action={{ label: t('common.openSettings'), onPress: () => void systemSettings.open() }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="book"
+        title={t('recipients.contactPicker.emptyTitle')}
+        message={t('recipients.contactPicker.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title={t('recipients.contactPicker.title')} />}
+      footer={isPending ? undefined : <OtherSourceButtons />}
+      isScrollable
+    >
+      {notice}
+      {renderState()}
+    </Screen>
+  );
 }

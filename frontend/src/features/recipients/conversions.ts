@@ -1,16 +1,13 @@
+import type { BatchRequest, StudentResponse } from '../../api/generated/types.gen';
 import type { DraftRecipient } from './mergeRecipients';
 
-type StudentWithGuardians = {
-  id: string;
-  name: string;
-  guardians: readonly { id: string; name: string; phone: string }[];
-};
+type RequestRecipient = BatchRequest['recipients'][number];
 
-type RequestRecipient =
-  { source: 'guardian'; guardianId: string } | { source: 'contact' | 'manual'; phone: string; name?: string };
+/** The server's limit, in code points. An address book has none. */
+const MAX_NAME_LENGTH = 200;
 
 /** Returns one unmerged entry per guardian. A student without guardians contributes none. */
-export function convertStudentsToRecipients(students: readonly StudentWithGuardians[]): DraftRecipient[] {
+export function convertStudentsToRecipients(students: readonly StudentResponse[]): DraftRecipient[] {
   return students.flatMap((student) =>
     student.guardians.map((guardian) => ({
       source: 'guardian',
@@ -23,16 +20,19 @@ export function convertStudentsToRecipients(students: readonly StudentWithGuardi
   );
 }
 
-/** Drops the delivery fields of history rows, for sending to the same people again. */
+/** Returns unmerged entries: a row that named several siblings yields one entry for each. */
 export function convertHistoryRowsToRecipients(rows: readonly DraftRecipient[]): DraftRecipient[] {
-  return rows.map(({ source, phone, name, guardianIds, studentIds, studentNames }) => ({
-    source,
-    phone,
-    name,
-    guardianIds,
-    studentIds,
-    studentNames,
-  }));
+  return rows.flatMap(({ source, phone, name, guardianIds, studentIds, studentNames }) => {
+    if (source !== 'guardian') return [{ source, phone, name, guardianIds, studentIds, studentNames }];
+    return guardianIds.map((guardianId, index): DraftRecipient => ({
+      source,
+      phone,
+      name,
+      guardianIds: [guardianId],
+      studentIds: studentIds.slice(index, index + 1),
+      studentNames: studentNames.slice(index, index + 1),
+    }));
+  });
 }
 
 /** A merged sibling recipient expands to one item per guardian id, which the server merges again. */
@@ -44,7 +44,8 @@ export function convertToRequestRecipients(recipients: readonly DraftRecipient[]
 }
 
 export function createContactRecipient(phone: string, name: string): DraftRecipient {
-  return { source: 'contact', phone, name: name || null, guardianIds: [], studentIds: [], studentNames: [] };
+  const storedName = [...name].slice(0, MAX_NAME_LENGTH).join('') || null;
+  return { source: 'contact', phone, name: storedName, guardianIds: [], studentIds: [], studentNames: [] };
 }
 
 export function createManualRecipient(phone: string): DraftRecipient {

@@ -3,13 +3,18 @@ import type { TFunction } from 'i18next';
 import { formatPhone } from '../../rules/phone';
 import type { DraftRecipient } from './mergeRecipients';
 
-type LabelledRecipient = Pick<DraftRecipient, 'phone' | 'name' | 'studentNames'>;
+type LabelFields = Pick<DraftRecipient, 'phone' | 'name' | 'studentNames'>;
 
 /** Accepts a draft recipient, a preview recipient or a history row. */
-export function formatRecipientLabel({ phone, name, studentNames }: LabelledRecipient, t: TFunction): string {
+export function formatRecipientLabel({ phone, name, studentNames }: LabelFields, t: TFunction): string {
   if (studentNames.length === 0) return name || formatPhone(phone);
   return t('recipients.guardianLabel', {
     students: studentNames.join(', '),
     guardian: name || t('recipients.unnamedGuardian'),
   });
+}
+
+/** Distinguishes people with the same name: "Mom" becomes "Mom (6789)". */
+export function appendLastDigits(label: string, phone: string): string {
+  return `${label} (${phone.slice(-4)})`;
 }

@@ -1,16 +1,7 @@
-export type RecipientSource = 'guardian' | 'contact' | 'manual';
+import type { Addressee, RecipientSource } from '../../api/generated/types.gen';
 
-/** Has the fields of a preview recipient. The three arrays are empty unless `source` is `guardian`. */
-export type DraftRecipient = {
-  source: RecipientSource;
-  /** E.164. */
-  phone: string;
-  name: string | null;
-  guardianIds: string[];
-  studentIds: string[];
-  /** Parallel to `studentIds`. */
-  studentNames: string[];
-};
+/** `phone` is E.164. The three arrays have one item per selected sibling, and are empty for other sources. */
+export type DraftRecipient = Addressee;
 
 /** Applies after merging. */
 export const MAX_RECIPIENTS = 1000;
@@ -18,12 +9,12 @@ export const MAX_RECIPIENTS = 1000;
 const SOURCE_PRIORITY: Record<RecipientSource, number> = { guardian: 2, contact: 1, manual: 0 };
 
 function mergeGuardians(first: DraftRecipient, second: DraftRecipient): DraftRecipient {
-  const isNewStudent = second.studentIds.map((studentId) => !first.studentIds.includes(studentId));
+  if (second.studentIds.every((studentId) => first.studentIds.includes(studentId))) return first;
   return {
     ...first,
-    guardianIds: [...new Set([...first.guardianIds, ...second.guardianIds])],
-    studentIds: [...first.studentIds, ...second.studentIds.filter((_, index) => isNewStudent[index])],
-    studentNames: [...first.studentNames, ...second.studentNames.filter((_, index) => isNewStudent[index])],
+    guardianIds: [...first.guardianIds, ...second.guardianIds],
+    studentIds: [...first.studentIds, ...second.studentIds],
+    studentNames: [...first.studentNames, ...second.studentNames],
   };
 }
 
@@ -43,4 +34,13 @@ export function mergeRecipients(entries: readonly DraftRecipient[]): DraftRecipi
     recipientsByPhone.set(entry.phone, existing ? mergePair(existing, entry) : entry);
   }
   return [...recipientsByPhone.values()];
+}
+
+/** Returns how many recipients exceed `MAX_RECIPIENTS` once `entries` are merged. */
+export function countExcessRecipients(entries: readonly DraftRecipient[]): number {
+  return Math.max(0, countPhones(entries) - MAX_RECIPIENTS);
+}
+
+export function countPhones(entries: readonly DraftRecipient[]): number {
+  return new Set(entries.map(({ phone }) => phone)).size;
 }

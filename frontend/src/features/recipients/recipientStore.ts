@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { type DraftRecipient, mergeRecipients } from './mergeRecipients';
 
 type RecipientLists = {
-  /** Everything that was added, unmerged, so that a contact outlives the guardian it was merged into. */
+  /** One entry per added guardian, contact or number, so that removing one leaves the others intact. */
   entries: DraftRecipient[];
   /** One recipient per phone number, derived from `entries`. */
   recipients: DraftRecipient[];
@@ -14,6 +14,8 @@ type RecipientState = RecipientLists & {
   replaceRecipients: (entries: readonly DraftRecipient[]) => void;
   /** Removes every entry with one of these numbers, whatever its source. */
   removeRecipients: (phones: readonly string[]) => void;
+  /** Removes only these guardians, so a number shared by siblings stays for the other sibling. */
+  removeGuardians: (guardianIds: readonly string[]) => void;
   clearRecipients: () => void;
 };
 
@@ -28,6 +30,12 @@ export const useRecipientStore = create<RecipientState>()((set) => ({
   removeRecipients: (phones) => {
     const removedPhones = new Set(phones);
     set(({ entries }) => buildLists(entries.filter(({ phone }) => !removedPhones.has(phone))));
+  },
+  removeGuardians: (guardianIds) => {
+    const removedIds = new Set(guardianIds);
+    set(({ entries }) =>
+      buildLists(entries.filter((entry) => !entry.guardianIds.some((id) => removedIds.has(id)))),
+    );
   },
   clearRecipients: () => set(buildLists([])),
 }));
