@@ -68,13 +68,13 @@ export function getErrorMessage(error: unknown): string {
   return i18n.t(isRetryableError(error) ? 'errors.codes.serviceUnavailable' : 'errors.codes.internalError');
 }
 
-/** The toast offers `onRetry` only when repeating the request can succeed. */
-export function showErrorToast(error: unknown, onRetry?: () => void): void {
+/** The toast offers `onRetry` only when repeating the request can succeed. `summary` names what failed. */
+export function showErrorToast(error: unknown, onRetry?: () => void, summary?: string): void {
   if (error instanceof SessionEndedError) {
     return;
   }
   showToast({
-    message: getErrorMessage(error),
+    message: summary ? `${summary} ${getErrorMessage(error)}` : getErrorMessage(error),
     kind: isNetworkError(error) ? 'offline' : 'error',
     action:
       onRetry && isRetryableError(error) ? { label: i18n.t('common.retry'), onPress: onRetry } : undefined,
