@@ -15,6 +15,7 @@ export function createFakePhotos(): FakePhotos {
   let nextSelection: PickedPhoto[] | null = null;
 
   return {
+    hasPermission: async () => isPermissionGranted,
     async requestPermission(): Promise<boolean> {
       permissionRequestCount += 1;
       return isPermissionGranted;
@@ -29,6 +30,8 @@ export function createFakePhotos(): FakePhotos {
       const response = await fetch(photo.uri);
       return response.blob();
     },
+    // A browser holds these images as in-memory blobs only.
+    clearCache: async () => undefined,
     setPermissionGranted(isGranted: boolean): void {
       isPermissionGranted = isGranted;
     },

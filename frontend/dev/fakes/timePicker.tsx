@@ -1,15 +1,15 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import type { CSSProperties, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { toAcademyDate, useDateFormatter } from '../../src/i18n/dates';
 import type { TimePickerProps, TimePickerService } from '../../src/services/timePicker';
+import { colors, fonts, radii, sizes, spacing, typography } from '../../src/theme';
 
 function BrowserPicker(props: TimePickerProps): ReactElement {
   const { mode, value, minimumDate, maximumDate, zone, onChange } = props;
-  const formatInZone = (instant: Date, pattern: string): string =>
-    format(new TZDate(instant, zone.utcOffset), pattern);
-  const date = formatInZone(value, 'yyyy-MM-dd');
-  const time = formatInZone(value, 'HH:mm');
+  const { t } = useTranslation();
+  const date = toAcademyDate(value, zone.utcOffset);
+  const time = useDateFormatter(zone.utcOffset).formatTime(value);
 
   function changeValue(newDate: string, newTime: string): void {
     const instant = new Date(`${newDate}T${newTime}:00${zone.utcOffset}`);
@@ -21,17 +21,17 @@ function BrowserPicker(props: TimePickerProps): ReactElement {
     <div style={rowStyle}>
       <input
         type="date"
-        aria-label="Date"
+        aria-label={t('compose.timePicker.date')}
         style={inputStyle}
         value={date}
-        min={minimumDate && formatInZone(minimumDate, 'yyyy-MM-dd')}
-        max={maximumDate && formatInZone(maximumDate, 'yyyy-MM-dd')}
+        min={minimumDate && toAcademyDate(minimumDate, zone.utcOffset)}
+        max={maximumDate && toAcademyDate(maximumDate, zone.utcOffset)}
         onChange={(event) => changeValue(event.target.value, time)}
       />
       {mode === 'datetime' && (
         <input
           type="time"
-          aria-label="Time"
+          aria-label={t('compose.timePicker.time')}
           style={inputStyle}
           value={time}
           onChange={(event) => changeValue(date, event.target.value)}
@@ -46,5 +46,16 @@ export function createFakeTimePicker(): TimePickerService {
   return { Picker: BrowserPicker };
 }
 
-const rowStyle: CSSProperties = { display: 'flex', gap: 8 };
-const inputStyle: CSSProperties = { flex: 1, minWidth: 0, height: 48 };
+const rowStyle: CSSProperties = { display: 'flex', flexWrap: 'wrap', gap: spacing.sm };
+const inputStyle: CSSProperties = {
+  flex: 1,
+  padding: `0 ${spacing.md}px`,
+  border: `1px solid ${colors.outline}`,
+  borderRadius: radii.input,
+  outlineColor: colors.action,
+  background: colors.screenBackground,
+  color: colors.textPrimary,
+  fontFamily: fonts.regular,
+  fontSize: typography.input.fontSize,
+  minHeight: sizes.touchTarget,
+};

@@ -12,12 +12,12 @@ const PLACEHOLDER_PATTERN = /\[Student\]|\[학생\]/g;
 
 /** Characters that keyboards insert and CP949 lacks, each with its CP949 equivalent. */
 const LOOKALIKE_REPLACEMENTS: [RegExp, string][] = [
-  [/\r\n?/g, '\n'],
-  [/\u00a0/g, ' '],
-  [/[\u2013\u2014]/g, '-'],
-  [/\u2022/g, '\u00b7'],
+  [/\r\n|[\r\u2028\u2029]/g, '\n'],
+  [/[\u00a0\u2002-\u200a\u202f]/g, ' '],
+  [/[\u2010-\u2014\u2212]/g, '-'],
+  [/[\u2022\u2219\u30fb]/g, '\u00b7'],
   [/\u20a9/g, '\uffe6'],
-  [/\u200b|\ufe0f/g, ''],
+  [/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]|\ufe0e|\ufe0f/g, ''],
 ];
 
 export function normalizeText(text: string): string {

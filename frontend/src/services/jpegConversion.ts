@@ -1,8 +1,16 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type ImageResult,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 
-export const MAX_JPEG_BYTES = 307_200;
+import { compositeOverWhite } from './transparency';
+
+const MAX_JPEG_BYTES = 307_200;
 const MAX_SIDE_PIXELS = 1280;
-const JPEG_QUALITY = 0.7;
+const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.7 };
 const REDUCTION_FACTOR = 0.85;
 
 export type JpegPhoto = { uri: string; width: number; height: number; byteCount: number };
@@ -11,33 +19,50 @@ function countDecodedBytes(base64: string): number {
   return Math.floor((base64.replace(/=+$/, '').length * 3) / 4);
 }
 
-/** Decodes `source` upright and scales it down, never up, to a longest side of `maxSide` pixels. */
-async function renderWithin(source: ImageRef, maxSide: number): Promise<ImageRef> {
-  const scale = Math.min(1, maxSide / Math.max(source.width, source.height));
-  const context = ImageManipulator.manipulate(source).resize({
-    width: Math.max(1, Math.round(source.width * scale)),
-    height: Math.max(1, Math.round(source.height * scale)),
-  });
-  return context.renderAsync().finally(() => context.release());
-}
-
-/** The manipulator applies the EXIF orientation while decoding and keeps no other metadata. */
-async function decodeImage(uri: string): Promise<ImageRef> {
+/** The manipulator applies the EXIF orientation while decoding, and keeps no other metadata. */
+async function withDecodedImage<Result>(
+  uri: string,
+  action: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
   const context = ImageManipulator.manipulate(uri);
-  return context.renderAsync().finally(() => context.release());
+  const image = await context.renderAsync().finally(() => context.release());
+  return action(image).finally(() => image.release());
 }
 
-async function encodeJpeg(image: ImageRef, maxSide: number): Promise<JpegPhoto> {
-  const resized = await renderWithin(image, maxSide);
-  const { uri, width, height, base64 } = await resized
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
-    .finally(() => resized.release());
-  const byteCount = countDecodedBytes(base64 ?? '');
+/** Saves `image` scaled down, never up, to a longest side of `maxSide` pixels. */
+async function saveScaled(
+  image: ImageRef,
+  maxSide: number,
+  options: SaveOptions,
+): Promise<Required<ImageResult>> {
+  const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
+  const context = ImageManipulator.manipulate(image).resize({
+    width: Math.max(1, Math.round(image.width * scale)),
+    height: Math.max(1, Math.round(image.height * scale)),
+  });
+  const scaledImage = await context.renderAsync().finally(() => context.release());
+  const result = await scaledImage
+    .saveAsync({ ...options, base64: true })
+    .finally(() => scaledImage.release());
+  return result as Required<ImageResult>;
+}
+
+async function saveJpegWithinLimits(image: ImageRef, maxSide = MAX_SIDE_PIXELS): Promise<JpegPhoto> {
+  const { uri, width, height, base64 } = await saveScaled(image, maxSide, JPEG_OPTIONS);
+  const byteCount = countDecodedBytes(base64);
   if (byteCount <= MAX_JPEG_BYTES) return { uri, width, height, byteCount };
-  return encodeJpeg(image, Math.floor(Math.max(width, height) * REDUCTION_FACTOR));
+  return saveJpegWithinLimits(image, Math.floor(Math.max(width, height) * REDUCTION_FACTOR));
+}
+
+/** Android's JPEG encoder turns transparency black, and the manipulator has no native background fill. */
+async function removeTransparency(pngUri: string): Promise<string> {
+  const scaledPng = await withDecodedImage(pngUri, (image) =>
+    saveScaled(image, MAX_SIDE_PIXELS, { format: SaveFormat.PNG }),
+  );
+  return compositeOverWhite(scaledPng.base64) ?? scaledPng.uri;
 }
 
 export async function convertToJpeg(photo: { uri: string; mimeType: string }): Promise<JpegPhoto> {
-  const image = await decodeImage(photo.uri);
-  return encodeJpeg(image, MAX_SIDE_PIXELS).finally(() => image.release());
+  const opaqueUri = photo.mimeType === 'image/png' ? await removeTransparency(photo.uri) : photo.uri;
+  return withDecodedImage(opaqueUri, saveJpegWithinLimits);
 }

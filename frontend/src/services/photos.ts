@@ -1,4 +1,7 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import {
+  getMediaLibraryPermissionsAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -13,6 +16,8 @@ export type PickedPhoto = { uri: string; mimeType: string };
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export type PhotosService = {
+  /** Never prompts. */
+  hasPermission: () => Promise<boolean>;
   /** Prompts if the user has not decided yet, and resolves to whether access is granted. */
   requestPermission: () => Promise<boolean>;
   /** Resolves to an empty array on cancel. `selectionLimit` must be at least 1: 0 means unlimited. */
@@ -20,7 +25,12 @@ export type PhotosService = {
   /** Resolves to an upright JPEG within the MMS limits, and rejects if `photo` cannot be decoded. */
   convertToJpeg: (photo: PickedPhoto) => Promise<JpegPhoto>;
   createUploadPart: (photo: JpegPhoto) => Promise<UploadPart>;
+  /** Deletes the app's copies of picked, converted and downloaded images. */
+  clearCache: () => Promise<void>;
 };
+
+/** Where the picker and the manipulator write, inside the cache directory, on both platforms. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 /** `asset.mimeType` is optional, and the extension of the picker's copy then names the format. */
 function getMimeType(asset: ImagePickerAsset): string {
@@ -29,6 +39,11 @@ function getMimeType(asset: ImagePickerAsset): string {
 }
 
 export const devicePhotos: PhotosService = {
+  async hasPermission(): Promise<boolean> {
+    const { granted } = await getMediaLibraryPermissionsAsync();
+    return granted;
+  },
+
   async requestPermission(): Promise<boolean> {
     const { granted } = await requestMediaLibraryPermissionsAsync();
     return granted;
@@ -51,5 +66,13 @@ export const devicePhotos: PhotosService = {
 
   async createUploadPart(photo: JpegPhoto): Promise<UploadPart> {
     return { uri: photo.uri, name: 'photo.jpg', type: 'image/jpeg' };
+  },
+
+  async clearCache(): Promise<void> {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

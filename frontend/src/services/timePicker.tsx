@@ -1,6 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ComponentType, ReactElement } from 'react';
-import { Button, Platform, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Row, RowGroup } from '../components';
+import { useDateFormatter } from '../i18n/dates';
+import { useLanguage } from '../i18n/language';
 
 export type TimePickerProps = {
   mode: 'date' | 'datetime';
@@ -16,10 +21,13 @@ export type TimePickerProps = {
 export type TimePickerService = { Picker: ComponentType<TimePickerProps> };
 
 function IosPicker({ zone, onChange, ...pickerProps }: TimePickerProps): ReactElement {
+  const language = useLanguage();
+
   return (
     <DateTimePicker
       {...pickerProps}
       display="spinner"
+      locale={language}
       themeVariant="light"
       timeZoneName={zone.timezone}
       onValueChange={(_event, date) => onChange(date)}
@@ -27,7 +35,11 @@ function IosPicker({ zone, onChange, ...pickerProps }: TimePickerProps): ReactEl
   );
 }
 
+/** Android has no inline picker and no combined mode, so each row opens its own system dialog. */
 function AndroidPicker({ mode, zone, onChange, ...pickerProps }: TimePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate, formatTime } = useDateFormatter(zone.utcOffset);
+
   function openDialog(dialogMode: 'date' | 'time'): void {
     DateTimePickerAndroid.open({
       ...pickerProps,
@@ -39,10 +51,22 @@ function AndroidPicker({ mode, zone, onChange, ...pickerProps }: TimePickerProps
   }
 
   return (
-    <View>
-      <Button title="date" onPress={() => openDialog('date')} />
-      {mode === 'datetime' && <Button title="time" onPress={() => openDialog('time')} />}
-    </View>
+    <RowGroup>
+      <Row
+        icon="calendar"
+        label={t('compose.timePicker.date')}
+        value={formatShortDate(pickerProps.value)}
+        onPress={() => openDialog('date')}
+      />
+      {mode === 'datetime' && (
+        <Row
+          icon="clock"
+          label={t('compose.timePicker.time')}
+          value={formatTime(pickerProps.value)}
+          onPress={() => openDialog('time')}
+        />
+      )}
+    </RowGroup>
   );
 }
 
