@@ -1,6 +1,107 @@
+import { useQuery } from '@tanstack/react-query';
+import { isEqual } from 'date-fns/isEqual';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function SendResultScreen(): ReactElement {
-  return <View />;
+import { useIsOnline } from '../../api/connection';
+import { getBatchOptions } from '../../api/generated/@tanstack/react-query.gen';
+import type { BatchResponse } from '../../api/generated/types.gen';
+import { Button, ErrorState, Notice, OfflineBanner, Screen, SkeletonList } from '../../components';
+import { toAcademyDate, useDateFormatter } from '../../i18n/dates';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useAcademy } from '../../session/account';
+import { useIsLive } from '../../session/liveUpdates';
+import { spacing } from '../../theme';
+import { discardDraft, hasMessageContent, useDraftStore } from './draftStore';
+import { DeliveryProgress } from './result/DeliveryProgress';
+import { ResultHeadline } from './result/ResultHeadline';
+
+const POLL_INTERVAL_MS = 5000;
+
+function isFinished(batch: BatchResponse | undefined): boolean {
+  return batch?.state === 'done' || batch?.state === 'cancelled';
 }
+
+function hasTimeMoved(batch: BatchResponse, reviewedScheduledAt: string | null): boolean {
+  return reviewedScheduledAt ? !isEqual(batch.scheduledAt, reviewedScheduledAt) : batch.requestedAt !== null;
+}
+
+export function SendResultScreen({ route, navigation }: RootScreenProps<'SendResult'>): ReactElement {
+  const { batchId, reviewedScheduledAt, isEarlierSubmission = false } = route.params;
+  const { t } = useTranslation();
+  const { utcOffset } = useAcademy();
+  const { formatDateTime } = useDateFormatter(utcOffset);
+  const isOnline = useIsOnline();
+  const isLive = useIsLive();
+  const hasDraft = useDraftStore(hasMessageContent);
+  const {
+    data: batch,
+    dataUpdatedAt,
+    isError,
+    isPaused,
+    refetch,
+  } = useQuery({
+    ...getBatchOptions({ path: { batchId } }),
+    refetchInterval: (query) => (isLive || isFinished(query.state.data) ? false : POLL_INTERVAL_MS),
+  });
+
+  return (
+    <Screen
+      isScrollable
+      banner={<OfflineBanner isOffline={!isOnline} updatedAt={dataUpdatedAt} utcOffset={utcOffset} />}
+      footer={
+        <>
+          {batch && (
+            <Button
+              label={t('compose.result.viewInHistory')}
+              onPress={() =>
+                navigation.replace('HistoryDetail', { date: toAcademyDate(batch.scheduledAt, utcOffset) })
+              }
+            />
+          )}
+          <Button variant="secondary" label={t('common.done')} onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <View style={styles.topSpacer} />
+      {batch && <ResultHeadline batch={batch} />}
+      {isEarlierSubmission && (
+        <Notice
+          tone="warning"
+          message={t(
+            hasDraft ? 'compose.result.earlierSubmissionWithDraft' : 'compose.result.earlierSubmission',
+          )}
+          action={hasDraft ? { label: t('compose.result.clearDraft'), onPress: discardDraft } : undefined}
+        />
+      )}
+      {batch && !isEarlierSubmission && hasTimeMoved(batch, reviewedScheduledAt) && (
+        <Notice
+          tone="warning"
+          icon="clock"
+          message={t('compose.result.timeMoved', { dateTime: formatDateTime(batch.scheduledAt) })}
+        />
+      )}
+      {batch && <DeliveryProgress batch={batch} />}
+      {batch?.state === 'scheduled' && (
+        <Button
+          variant="neutral"
+          size="small"
+          icon="calendar"
+          label={t('compose.result.viewScheduled')}
+          onPress={() => navigation.navigate('BatchDetail', { batchId })}
+        />
+      )}
+      {!batch &&
+        (isError || isPaused ? (
+          <ErrorState isOffline={isPaused} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={2} />
+        ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topSpacer: { flexGrow: 1, minHeight: spacing.sm, maxHeight: 64 },
+});

@@ -2,32 +2,59 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import type { JpegPhoto } from '../../services/jpegConversion';
+import { onAccountReset } from '../../session/accountReset';
+import { useRecipientStore } from '../recipients/recipientStore';
+import type { NoticeKind } from './notices/buildNotice';
 
 export type DraftImage = {
   id: string;
-  /** Null for an image reused from an earlier batch, which exists only on the server. */
+  status: 'converting' | 'uploading' | 'uploaded' | 'failed';
+  /** Null while converting, and for an image reused from an earlier batch. */
   photo: JpegPhoto | null;
-  /** Null until an upload succeeds. */
+  /** Null unless `status` is `uploaded`. */
   key: string | null;
-  /** From 0 to 1 while an upload is in flight, otherwise null. */
-  uploadProgress: number | null;
+  /** From 0 to 1. */
+  uploadProgress: number;
 };
 
 export type Draft = {
   body: string;
   title: string;
   images: DraftImage[];
-  /** Identifies the draft to the server across retries and edits, so that it makes one batch at most. */
+  /** The ready-made notice that `body` started from. */
+  noticeKind: NoticeKind | null;
+  /** Stays the same across retries and edits, so that one draft creates at most one batch. */
   idempotencyKey: string;
 };
 
 function createEmptyDraft(): Draft {
-  return { body: '', title: '', images: [], idempotencyKey: randomUUID() };
+  return { body: '', title: '', images: [], noticeKind: null, idempotencyKey: randomUUID() };
 }
 
 export const useDraftStore = create<Draft>(createEmptyDraft);
 
+export function hasMessageContent(draft: Draft): boolean {
+  return draft.body.trim() !== '' || draft.images.length > 0;
+}
+
+export function setDraftBody(body: string): void {
+  useDraftStore.setState(body === '' ? { body, noticeKind: null } : { body });
+}
+
+export function setDraftTitle(title: string): void {
+  useDraftStore.setState({ title });
+}
+
+/** Lets the draft create a batch again after an earlier version of it has created one. */
+export function renewIdempotencyKey(): void {
+  useDraftStore.setState({ idempotencyKey: randomUUID() });
+}
+
 /** Empties the message and the recipients, and starts a new idempotency key. */
 export function discardDraft(): void {
   useDraftStore.setState(createEmptyDraft());
+  useRecipientStore.getState().clearRecipients();
 }
+
+onAccountReset(discardDraft);
+onAccountReset(({ photos }) => photos.clearCache());

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BatchResponse } from '../../../api/generated/types.gen';
+import { IconBadge, Text } from '../../../components';
+import { useDateFormatter } from '../../../i18n/dates';
+import { useAcademy } from '../../../session/account';
+import { colors, spacing } from '../../../theme';
+
+const OUTCOME_BADGES = {
+  scheduled: { icon: 'clock', tone: 'action' },
+  sending: { icon: 'send', tone: 'action' },
+  sent: { icon: 'check', tone: 'success' },
+  partlySent: { icon: 'alert-triangle', tone: 'warning' },
+  failed: { icon: 'x', tone: 'danger' },
+  cancelled: { icon: 'minus', tone: 'neutral' },
+} as const;
+
+function getOutcome({ state, counts }: BatchResponse): keyof typeof OUTCOME_BADGES {
+  if (state !== 'done') return state;
+  if (counts.failed === 0) return 'sent';
+  return counts.sent > 0 ? 'partlySent' : 'failed';
+}
+
+export function ResultHeadline({ batch }: { batch: BatchResponse }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormatter(useAcademy().utcOffset);
+  const outcome = getOutcome(batch);
+
+  return (
+    <View aria-live="polite" style={styles.headline}>
+      <IconBadge {...OUTCOME_BADGES[outcome]} size={80} />
+      <Text variant="title" align="center" style={styles.title}>
+        {t(`compose.result.${outcome}Title`)}
+      </Text>
+      <Text color={colors.textSecondary} align="center">
+        {t(`compose.result.${outcome}Message`, { dateTime: formatDateTime(batch.scheduledAt) })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
+  title: { marginTop: spacing.md },
+});

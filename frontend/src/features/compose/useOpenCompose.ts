@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { ensureOnline } from '../../api/connection';
+import { showErrorToast } from '../../api/errors';
+import { listStudentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { confirmAction, showToast } from '../../components';
+import { toAcademyTime } from '../../i18n/dates';
+import { useLanguage } from '../../i18n/language';
+import { useAcademy } from '../../session/account';
+import { convertStudentsToRecipients } from '../recipients/conversions';
+import type { DraftRecipient } from '../recipients/mergeRecipients';
+import { useRecipientStore } from '../recipients/recipientStore';
+import { createUploadedImage } from './draftImages';
+import { discardDraft, hasMessageContent, useDraftStore, type Draft } from './draftStore';
+import { buildNotice, type NoticeStatus } from './notices/buildNotice';
+
+type StoredMessage = { body: string; title: string | null; imageKeys: readonly string[] };
+
+/** `date` is YYYY-MM-DD in the academy's zone. */
+type AttendanceNoticeRequest = { studentIds: readonly string[]; status: NoticeStatus; date: string };
+
+type OpenCompose = {
+  openMessage: (message: StoredMessage, recipients?: readonly DraftRecipient[]) => Promise<void>;
+  openAttendanceNotice: (request: AttendanceNoticeRequest) => Promise<void>;
+};
+
+/** Opens the Compose tab with a prepared draft, after asking if that replaces an existing one. */
+export function useOpenCompose(): OpenCompose {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const academy = useAcademy();
+  const language = useLanguage();
+
+  /** Resolves to false if the user keeps the existing draft. */
+  async function openDraft(content: Partial<Draft>, recipients: readonly DraftRecipient[]): Promise<boolean> {
+    const hasDraft =
+      hasMessageContent(useDraftStore.getState()) || useRecipientStore.getState().recipients.length > 0;
+    if (hasDraft) {
+      const isConfirmed = await confirmAction({
+        title: t('compose.replaceDraft.title'),
+        message: t('compose.replaceDraft.message'),
+        confirmLabel: t('compose.replaceDraft.confirm'),
+        cancelLabel: t('compose.replaceDraft.cancel'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+    }
+    discardDraft();
+    useDraftStore.setState(content);
+    useRecipientStore.getState().replaceRecipients(recipients);
+    navigation.navigate('Tabs', { screen: 'Compose' }, { pop: true });
+    return true;
+  }
+
+  async function openMessage(
+    message: StoredMessage,
+    recipients: readonly DraftRecipient[] = [],
+  ): Promise<void> {
+    const images = message.imageKeys.map(createUploadedImage);
+    await openDraft({ body: message.body, title: message.title ?? '', images }, recipients);
+  }
+
+  async function openAttendanceNotice({ studentIds, status, date }: AttendanceNoticeRequest): Promise<void> {
+    if (!ensureOnline()) return;
+    const roster = await queryClient.fetchQuery(listStudentsOptions()).catch(showErrorToast);
+    if (!roster) return;
+
+    const requestedIds = new Set(studentIds);
+    const reachableStudents = roster.filter(
+      ({ id, guardians }) => requestedIds.has(id) && guardians.length > 0,
+    );
+    const unreachableCount = requestedIds.size - reachableStudents.length;
+    if (reachableStudents.length === 0) {
+      showToast({ kind: 'error', message: t('compose.noGuardianNumber', { count: unreachableCount }) });
+      return;
+    }
+
+    const notice = buildNotice(
+      { kind: 'attendance', status, date: toAcademyTime(date, academy.utcOffset) },
+      { academy, language },
+    );
+    const isOpened = await openDraft(notice, convertStudentsToRecipients(reachableStudents));
+    if (isOpened && unreachableCount > 0) {
+      showToast({ kind: 'info', message: t('compose.studentsLeftOut', { count: unreachableCount }) });
+    }
+  }
+
+  return { openMessage, openAttendanceNotice };
+}
