@@ -1,6 +1,143 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ReviewScreen(): ReactElement {
-  return <View />;
+import { ensureOnline, useIsOnline } from '../../api/connection';
+import { isRetryableError } from '../../api/errors';
+import {
+  BackHeader,
+  BottomSheet,
+  Button,
+  EmptyState,
+  ErrorState,
+  Notice,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+  useModal,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useAcademy } from '../../session/account';
+import { useRecipientStore } from '../recipients/recipientStore';
+import { findDraftProblem } from './draftRules';
+import { useDraftStore } from './draftStore';
+import { ConfirmButton } from './review/ConfirmButton';
+import { DuplicatesCard } from './review/DuplicatesCard';
+import { PreviewCard } from './review/PreviewCard';
+import { PreviewRefusal } from './review/PreviewRefusal';
+import { ReviewSkeleton } from './review/ReviewSkeleton';
+import { SendTimeCard } from './review/SendTimeCard';
+import { useResultNavigation } from './review/useResultNavigation';
+import { useReviewedBatch } from './review/useReviewedBatch';
+import { useSendBatch } from './review/useSendBatch';
+import { ScheduleForm } from './ScheduleForm';
+
+export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): ReactElement {
+  const { requestedAt } = route.params;
+  const { t } = useTranslation();
+  const academy = useAcademy();
+  const isOnline = useIsOnline();
+  const draft = useDraftStore();
+  const recipients = useRecipientStore((state) => state.recipients);
+  const scheduleSheet = useModal();
+  const [isIncludingDuplicates, setIncludingDuplicates] = useState(false);
+
+  const problem = findDraftProblem(draft, recipients, academy);
+  const isUploading = draft.images.some((image) => image.status !== 'uploaded');
+  const review = useReviewedBatch(requestedAt, problem === null && !isUploading);
+
+  const reviewed = problem || isUploading || review.isError ? undefined : review.data;
+  const selection = isIncludingDuplicates ? reviewed?.withDuplicates : reviewed?.withoutDuplicates;
+
+  // The preview runs the same validation as a send, so repeating it explains a refused send.
+  const { send, isSending, sentBatch, error: sendError } = useSendBatch(selection, review.refetch);
+  useResultNavigation({ isSending, sentBatch, errors: [sendError, review.error] });
+
+  function changeTime(newRequestedAt: string | null): void {
+    scheduleSheet.close();
+    navigation.setParams({ requestedAt: newRequestedAt });
+  }
+
+  function renderContent(): ReactElement {
+    if (problem) {
+      const message = t(`compose.problems.${problem}`);
+      return (
+        <EmptyState icon="alert-circle" tone="warning" title={t('compose.repair.title')} message={message} />
+      );
+    }
+    if (review.isPaused && !reviewed) return <ErrorState isOffline onRetry={ensureOnline} />;
+    if (review.error && !review.isFetching) {
+      return (
+        <PreviewRefusal error={review.error} onRetry={review.refetch} onChangeTime={scheduleSheet.open} />
+      );
+    }
+    if (!reviewed) return <ReviewSkeleton isUploading={isUploading} />;
+
+    const { preview } = selection ?? reviewed.withDuplicates;
+    return (
+      <>
+        <SendTimeCard
+          preview={preview}
+          isSendNow={requestedAt === null}
+          disabled={isSending}
+          onChange={scheduleSheet.open}
+        />
+        <DuplicatesCard
+          preview={reviewed.withDuplicates.preview}
+          isIncluded={isIncludingDuplicates}
+          disabled={isSending}
+          onChange={setIncludingDuplicates}
+        />
+        <PreviewCard preview={preview} />
+        <RowGroup>
+          <Row
+            icon="users"
+            label={t('compose.review.recipients')}
+            value={t('compose.review.recipientCount', { total: selection?.preview.recipientCount ?? 0 })}
+          />
+          <Row
+            icon="message-square"
+            label={t('compose.review.type')}
+            value={t('compose.review.typeValue', { type: preview.type, count: preview.byteCount })}
+          />
+        </RowGroup>
+      </>
+    );
+  }
+
+  function renderFooter(): ReactElement {
+    if (!reviewed) {
+      return (
+        <Button
+          variant="neutral"
+          label={t('compose.review.editMessage')}
+          onPress={() => navigation.goBack()}
+        />
+      );
+    }
+    return (
+      <>
+        {isRetryableError(sendError) && <Notice tone="warning" message={t('compose.review.unconfirmed')} />}
+        <ConfirmButton preview={selection?.preview} isSending={isSending} onPress={send} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable
+      banner={<OfflineBanner isOffline={!isOnline} />}
+      header={<BackHeader title={t('compose.review.title')} />}
+      footer={renderFooter()}
+    >
+      {renderContent()}
+      <BottomSheet {...scheduleSheet.props} title={t('compose.scheduleSheet.title')}>
+        <ScheduleForm
+          initialRequestedAt={requestedAt}
+          onSubmit={changeTime}
+          onSendNow={requestedAt ? () => changeTime(null) : undefined}
+        />
+      </BottomSheet>
+    </Screen>
+  );
 }
