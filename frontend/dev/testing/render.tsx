@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { useConnectionStore } from '../../src/api/connection';
@@ -55,7 +55,7 @@ export async function advanceTime(durationMs: number) {
 
 /** Discards the in-memory session as the end of the process would, and keeps the storage. */
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   jest.clearAllTimers();
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
@@ -77,7 +77,9 @@ export async function launchApp(createRoot: (services: Services) => ReactElement
 
   render(createRoot(services));
   await advanceTime(0);
-  await waitFor(() => expect(screen.queryByTestId('splash-screen')).toBeNull(), { timeout: 2_000 });
+  await waitFor(() => expect(screen.queryByTestId('splash-screen')).not.toBeOnTheScreen(), {
+    timeout: 2_000,
+  });
   await advanceTime(0);
 
   const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });

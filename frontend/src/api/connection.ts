@@ -16,9 +16,7 @@ function selectIsOnline(state: ConnectionState): boolean {
 }
 
 // Queries pause while offline, and refetch when the connection returns.
-onlineManager.setEventListener((setOnline) =>
-  useConnectionStore.subscribe((state) => setOnline(selectIsOnline(state))),
-);
+useConnectionStore.subscribe((state) => onlineManager.setOnline(selectIsOnline(state)));
 
 export function isOnline(): boolean {
   return selectIsOnline(useConnectionStore.getState());
