@@ -68,10 +68,15 @@ def run_python_module(
 
 @contextmanager
 def run_api(
-    settings: Settings, *, port: int, factory: str = "kkachi.main:create_production_app", quiet: bool = False
+    settings: Settings,
+    *,
+    port: int,
+    host: str = LOOPBACK_HOST,
+    factory: str = "kkachi.main:create_production_app",
+    quiet: bool = False,
 ) -> Iterator[Process]:
-    """Serve the application that `factory` returns on loopback."""
-    arguments = ["uvicorn", "--factory", factory, "--host", LOOPBACK_HOST, "--port", str(port)]
+    """Serve the application that `factory` returns."""
+    arguments = ["uvicorn", "--factory", factory, "--host", host, "--port", str(port)]
     with run_python_module(arguments, build_environment(settings), quiet=quiet) as process:
         wait_for_port(port, process)
         yield process

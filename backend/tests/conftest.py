@@ -1,4 +1,4 @@
-"""Fixtures over a temporary PostgreSQL database and Redis prefix. All names and numbers in tests are invented."""
+"""Fixtures over a temporary PostgreSQL database and Redis prefix. All test data is invented."""
 
 from datetime import datetime
 

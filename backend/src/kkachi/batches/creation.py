@@ -37,8 +37,12 @@ class BatchPlan:
 
 
 def preview_batch(
-    session: Session, *, academy: Academy, request: BatchRequest, now: datetime
+    session: Session, *, academy: Academy, request: BatchRequest, idempotency_key: str | None, now: datetime
 ) -> BatchPreviewResponse:
+    earlier_batch = find_batch_by_key(session, academy_id=academy.id, idempotency_key=idempotency_key)
+    if earlier_batch is not None:
+        raise build_key_reused_error(earlier_batch)
+
     plan = plan_batch(session, academy=academy, request=request, now=now)
     return BatchPreviewResponse(
         body=plan.message.body,
@@ -64,15 +68,11 @@ def create_batch(
     now: datetime,
 ) -> BatchResponse:
     request_digest = hashlib.sha256(request.model_dump_json().encode()).hexdigest()
-    if idempotency_key is not None:
-        earlier_batch_id = find_earlier_submission(
-            session,
-            academy_id=staff.academy_id,
-            idempotency_key=idempotency_key,
-            request_digest=request_digest,
-        )
-        if earlier_batch_id is not None:
-            return get_batch(session, academy_id=staff.academy_id, batch_id=earlier_batch_id)
+    earlier_batch = find_batch_by_key(session, academy_id=staff.academy_id, idempotency_key=idempotency_key)
+    if earlier_batch is not None:
+        if earlier_batch.request_digest != request_digest:
+            raise build_key_reused_error(earlier_batch)
+        return get_batch(session, academy_id=staff.academy_id, batch_id=earlier_batch.id)
 
     plan = plan_batch(session, academy=staff.academy, request=request, now=now)
     batch = MessageBatch(
@@ -103,38 +103,38 @@ def create_batch(
 
 def plan_batch(session: Session, *, academy: Academy, request: BatchRequest, now: datetime) -> BatchPlan:
     addressees = resolve_addressees(session, academy_id=academy.id, requests=request.recipients)
-    validate_image_keys(session, academy=academy, image_keys=request.image_keys)
     message = prepare_message(
         body=request.body,
         title=request.title,
         image_count=len(request.image_keys),
         student_name_lists=[addressee.student_names for addressee in addressees],
     )
+    validate_image_keys(session, academy=academy, image_keys=request.image_keys)
     send_time = plan_send_time(request.requested_at, academy=academy, now=now)
     return BatchPlan(message, request.image_keys, addressees, send_time)
 
 
-def find_earlier_submission(
-    session: Session, *, academy_id: UUID, idempotency_key: str, request_digest: str
-) -> UUID | None:
+def find_batch_by_key(
+    session: Session, *, academy_id: UUID, idempotency_key: str | None
+) -> MessageBatch | None:
+    if idempotency_key is None:
+        return None
     # A concurrent request with the same key waits here until the first one has committed or failed.
-    session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(f"{academy_id}:{idempotency_key}", 0)))
-    )
-    batch = session.scalar(
+    lock_id = func.hashtextextended(f"{academy_id}:{idempotency_key}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    return session.scalar(
         select(MessageBatch).where(
             MessageBatch.academy_id == academy_id, MessageBatch.idempotency_key == idempotency_key
         )
     )
-    if batch is None:
-        return None
-    if batch.request_digest != request_digest:
-        raise ConflictError(
-            ErrorCode.IDEMPOTENCY_KEY_REUSED,
-            f"idempotency_key already created batch_id={batch.id} from a different request",
-            batch_id=batch.id,
-        )
-    return batch.id
+
+
+def build_key_reused_error(batch: MessageBatch) -> ConflictError:
+    return ConflictError(
+        ErrorCode.IDEMPOTENCY_KEY_REUSED,
+        f"idempotency_key already created batch_id={batch.id}",
+        batch_id=batch.id,
+    )
 
 
 def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now: datetime) -> None:

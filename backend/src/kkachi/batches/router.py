@@ -28,10 +28,19 @@ router = APIRouter(tags=["batches"])
 
 @router.post("/batches/preview")
 def preview_batch(
-    request: BatchRequest, staff: CurrentStaff, session: DatabaseSession
+    request: BatchRequest,
+    staff: CurrentStaff,
+    session: DatabaseSession,
+    idempotency_key: IdempotencyKey = None,
 ) -> BatchPreviewResponse:
-    """Validate a batch and return what it would send, without storing it."""
-    return creation.preview_batch(session, academy=staff.academy, request=request, now=get_current_time())
+    """Return what a batch would send, without storing it; 409 if its `Idempotency-Key` already created one."""
+    return creation.preview_batch(
+        session,
+        academy=staff.academy,
+        request=request,
+        idempotency_key=idempotency_key,
+        now=get_current_time(),
+    )
 
 
 @router.post("/batches", status_code=HTTPStatus.CREATED)

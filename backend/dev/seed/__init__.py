@@ -1,0 +1,1 @@
+"""Invented academies, people and numbers for development and end-to-end tests."""
