@@ -118,7 +118,8 @@ Kkachi is running. Ctrl-C stops it.
   Admin console  http://localhost:{port}/admin
   Parents' inbox http://localhost:{port + INBOX_PORT_OFFSET}
 
-  Academy code   {LARGE_ACADEMY_CODE} (MMS, sends at any time) or {SMALL_ACADEMY_CODE} (weekdays 08:00-21:00, no MMS)
+  Academy code   {LARGE_ACADEMY_CODE} (MMS, sends at any time)
+                 {SMALL_ACADEMY_CODE} (weekdays 08:00-21:00, no MMS)
   Username       {usernames}
   Password       {PASSWORD}
 """,

@@ -33,7 +33,7 @@ def preview_batch(
     session: DatabaseSession,
     idempotency_key: IdempotencyKey = None,
 ) -> BatchPreviewResponse:
-    """Return what a batch would send, without storing it; 409 if its `Idempotency-Key` already created one."""
+    """Return what a batch would send, without storing it; 409 if its `Idempotency-Key` is already used."""
     return creation.preview_batch(
         session,
         academy=staff.academy,
