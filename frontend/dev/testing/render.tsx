@@ -56,7 +56,10 @@ export async function advanceTime(durationMs: number) {
 /** Discards the in-memory session as the end of the process would, and keeps the storage. */
 export async function closeApp() {
   await cleanupAsync();
+  // clearAllTimers also rewinds the fake clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   await resetAccountData(createTestServices());
