@@ -1,0 +1,76 @@
+"""The queue of due texts in the `recipients` table, and the changes to a locked row. The caller commits."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.orm import Session, joinedload
+
+from kkachi.batches.models import FailReason, MessageBatch, Recipient, RecipientStatus
+from kkachi.delivery.failures import sanitize_detail
+from kkachi.delivery.rules import RETRY_TIMEOUT, get_retry_delay
+
+IS_DUE = Recipient.next_attempt_at <= bindparam("now")
+# Ordering by the index within the batch lets a small batch overtake a large one.
+DUE_RECIPIENTS_QUERY = (
+    select(Recipient)
+    .options(joinedload(Recipient.batch, innerjoin=True).joinedload(MessageBatch.academy, innerjoin=True))
+    .where(IS_DUE)
+    .order_by(Recipient.index, Recipient.next_attempt_at)
+    .limit(bindparam("limit"))
+    .with_for_update(of=Recipient, skip_locked=True)
+    .execution_options(populate_existing=True)
+)
+
+
+def count_due_recipients(session: Session, *, limit: int, now: datetime) -> int:
+    due_ids = select(Recipient.id).where(IS_DUE).limit(limit).subquery()
+    return session.execute(select(func.count()).select_from(due_ids), {"now": now}).scalar_one()
+
+
+def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> Sequence[Recipient]:
+    return session.scalars(DUE_RECIPIENTS_QUERY, {"limit": limit, "now": now}).all()
+
+
+def mark_submitted(recipient: Recipient, *, message_id: str, now: datetime) -> None:
+    recipient.provider_message_id = message_id
+    recipient.submitted_at = now
+    recipient.next_attempt_at = None
+
+
+def set_outcome(
+    recipient: Recipient, *, fail_reason: FailReason | None, detail: str = "", now: datetime
+) -> None:
+    """Give `recipient` a final status: failed with a `fail_reason`, and sent without one."""
+    recipient.status = RecipientStatus.SENT if fail_reason is None else RecipientStatus.FAILED
+    recipient.fail_reason = fail_reason
+    recipient.gateway_detail = sanitize_detail(detail) or None
+    recipient.next_attempt_at = None
+    recipient.updated_at = now
+
+
+def schedule_retry(recipient: Recipient, *, detail: str, now: datetime) -> None:
+    """Record an attempt that certainly sent nothing. After `RETRY_TIMEOUT` the recipient fails instead."""
+    recipient.submitted_at = None
+    recipient.failed_attempt_count += 1
+    recipient.first_failed_attempt_at = recipient.first_failed_attempt_at or now
+    if now - recipient.first_failed_attempt_at >= RETRY_TIMEOUT:
+        set_outcome(recipient, fail_reason=FailReason.GATEWAY_UNAVAILABLE, detail=detail, now=now)
+    else:
+        recipient.gateway_detail = sanitize_detail(detail)
+        recipient.next_attempt_at = now + get_retry_delay(recipient.failed_attempt_count)
+
+
+def pause_batch(session: Session, *, batch_id: UUID, resume_time: datetime) -> None:
+    """Delay the unsent texts, with a new retry period. A row that another sender holds is left to it."""
+    unsent_ids = (
+        select(Recipient.id)
+        .where(Recipient.batch_id == batch_id, Recipient.next_attempt_at < resume_time)
+        .with_for_update(skip_locked=True)
+    )
+    session.execute(
+        update(Recipient)
+        .where(Recipient.id.in_(unsent_ids))
+        .values(next_attempt_at=resume_time, failed_attempt_count=0, first_failed_attempt_at=None)
+    )
