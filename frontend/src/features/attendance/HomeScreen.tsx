@@ -1,6 +1,39 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useModal } from '../../components';
+import { useToday } from '../../i18n/dates';
+import { useAcademy } from '../../session/account';
+import { AttendanceList } from './AttendanceList';
+import { useAttendanceEvents } from './dayQuery';
+import type { RosterStudent } from './roster';
+import { StatusSheet } from './StatusSheet';
 
 export function HomeScreen(): ReactElement {
-  return <View />;
+  const queryClient = useQueryClient();
+  const date = useToday(useAcademy().utcOffset);
+  const context = useMemo(() => ({ queryClient, date }), [queryClient, date]);
+  useAttendanceEvents(date);
+
+  const sheet = useModal();
+  const { open: openSheet } = sheet;
+  const [sheetStudent, setSheetStudent] = useState<RosterStudent | null>(null);
+
+  const openStudent = useCallback(
+    (student: RosterStudent) => {
+      Keyboard.dismiss();
+      setSheetStudent(student);
+      openSheet();
+    },
+    [openSheet],
+  );
+
+  return (
+    <>
+      {/* The key clears the filter and the search when the day changes. */}
+      <AttendanceList key={date} context={context} onOpenStudent={openStudent} />
+      {sheetStudent && <StatusSheet context={context} student={sheetStudent} sheet={sheet} />}
+    </>
+  );
 }

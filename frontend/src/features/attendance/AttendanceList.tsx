@@ -1,0 +1,129 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { ensureOnline } from '../../api/connection';
+import { Screen, SearchField, SegmentedControl } from '../../components';
+import { colors, sizes, spacing } from '../../theme';
+import { ClassHeader } from './ClassHeader';
+import { EmptyList } from './EmptyList';
+import { HomeHeader, HomeOfflineBanner } from './HomeHeader';
+import type { ListRow } from './listRows';
+import type { DayContext } from './markActions';
+import { MessageGuardiansButton } from './MessageGuardiansButton';
+import type { RosterStudent } from './roster';
+import { StatusCounts } from './StatusCounts';
+import { StudentCard } from './StudentCard';
+import { useListView } from './useListView';
+import { useRoster } from './useRoster';
+
+const SCOPES = ['today', 'all'] as const;
+
+type Props = { context: DayContext; onOpenStudent: (student: RosterStudent) => void };
+
+/** Holds no statuses: each card, class header and the counts subscribe to their own. */
+export const AttendanceList = memo(function AttendanceList({ context, onOpenStudent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { date } = context;
+  const { roster, error, refetch } = useRoster(date);
+  const { criteria, updateCriteria, rows, filteredIds } = useListView(date, roster);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const list = useRef<FlashListRef<ListRow>>(null);
+  useScrollToTop(list);
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<ListRow>) =>
+      item.type === 'section' ? (
+        <ClassHeader context={context} section={item.section} />
+      ) : (
+        <StudentCard
+          context={context}
+          student={item.student}
+          className={item.className}
+          onOpen={onOpenStudent}
+        />
+      ),
+    [context, onOpenStudent],
+  );
+
+  async function refreshList(): Promise<void> {
+    if (!ensureOnline()) return;
+    setIsRefreshing(true);
+    await refetch();
+    updateCriteria({});
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen
+      banner={<HomeOfflineBanner date={date} />}
+      header={<HomeHeader date={date} />}
+      footer={
+        criteria.status !== null &&
+        filteredIds.length > 0 && (
+          <MessageGuardiansButton date={date} status={criteria.status} studentIds={filteredIds} />
+        )
+      }
+      testID="home-screen"
+    >
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        // Following the first visible card would scroll the search field away as the results change.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshList()}
+            colors={[colors.action]}
+            tintColor={colors.action}
+          />
+        }
+        ListHeaderComponent={
+          <View style={styles.controls}>
+            <StatusCounts
+              date={date}
+              students={roster?.[criteria.scope]}
+              selectedStatus={criteria.status}
+              onSelect={(status) => updateCriteria({ status })}
+            />
+            <SegmentedControl
+              options={SCOPES.map((scope) => ({ value: scope, label: t(`attendance.scope.${scope}`) }))}
+              value={criteria.scope}
+              onChange={(scope) => updateCriteria({ scope })}
+            />
+            <SearchField
+              value={criteria.query}
+              onChangeText={(query) => updateCriteria({ query })}
+              placeholder={t('attendance.searchPlaceholder')}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyList
+            roster={roster}
+            error={error}
+            criteria={criteria}
+            updateCriteria={updateCriteria}
+            onRetry={() => void refreshList()}
+          />
+        }
+        testID="attendance-list"
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The bottom padding lets the last card scroll clear of a toast.
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: sizes.touchTarget + spacing.lg },
+  controls: { gap: 10, paddingBottom: 10 },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AttendanceStatus } from '../../api/generated/types.gen';
+import { Button } from '../../components';
+import { useOpenCompose } from '../compose/useOpenCompose';
+
+type Props = { date: string; status: AttendanceStatus; studentIds: string[] };
+
+export function MessageGuardiansButton({ date, status, studentIds }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { openAttendanceNotice } = useOpenCompose();
+  return (
+    <Button
+      variant="secondary"
+      icon="message-square"
+      label={t(`attendance.messageGuardians.${status}`, { count: studentIds.length })}
+      onPress={() => void openAttendanceNotice({ studentIds, status, date })}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  Avatar,
+  cardStyle,
+  Icon,
+  statusAppearance,
+  StatusPill,
+  SwipeAction,
+  Text,
+  Touchable,
+} from '../../components';
+import { useDateFormatter } from '../../i18n/dates';
+import { useAcademy } from '../../session/account';
+import { colors, radii, sizes, spacing, tones } from '../../theme';
+import { useDisplayedState } from './displayedState';
+import { markStudent, type DayContext } from './markActions';
+import type { RosterStudent } from './roster';
+import { getLikelyNextStatus } from './statusRules';
+
+// Window widths divided by the font scale.
+const MIN_WIDTH_FOR_AVATAR = 360;
+const MIN_WIDTH_FOR_INLINE_PILL = 300;
+
+type Props = {
+  context: DayContext;
+  student: RosterStudent;
+  className: string;
+  onOpen: (student: RosterStudent) => void;
+};
+
+/** Its texts keep to one line each, so that a status change never changes its height. */
+export const StudentCard = memo(function StudentCard({
+  context,
+  student,
+  className,
+  onOpen,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useDateFormatter(useAcademy().utcOffset);
+  const { width, fontScale } = useWindowDimensions();
+  const { status, changedAt } = useDisplayedState(context.date, student.id);
+
+  const nextStatus = getLikelyNextStatus(status);
+  const swipeStatus = nextStatus ?? 'left';
+  const swipeLabel = t(`common.status.${swipeStatus}`);
+  const isPillInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_PILL;
+  const classLabel = className || t('attendance.noClass');
+  const timeSuffix = changedAt === null ? '' : ` · ${formatTime(changedAt)}`;
+
+  function markNextStatus(): void {
+    if (nextStatus) void markStudent(context, student, nextStatus);
+  }
+
+  return (
+    <View style={styles.row}>
+      <SwipeAction
+        mode="trigger"
+        isEnabled={nextStatus !== null}
+        label={swipeLabel}
+        icon={statusAppearance[swipeStatus].icon}
+        color={tones[statusAppearance[swipeStatus].tone].foreground}
+        onAction={markNextStatus}
+      >
+        <Touchable
+          aria-label={`${student.displayName}, ${t(`common.status.${status}`)}`}
+          accessibilityHint={`${classLabel}${timeSuffix}. ${t('attendance.changeStatus')}`}
+          accessibilityActions={nextStatus ? [{ name: 'markNextStatus', label: swipeLabel }] : []}
+          onAccessibilityAction={markNextStatus}
+          onPress={() => onOpen(student)}
+          style={[cardStyle, styles.card]}
+          testID="student-card"
+        >
+          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+            <Avatar name={student.name} tone={statusAppearance[status].tone} />
+          )}
+          <View style={styles.texts}>
+            {/* A middle ellipsis keeps the digits that tell namesakes apart. */}
+            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+              {student.displayName}
+            </Text>
+            <View style={styles.details}>
+              <Text variant="caption" color={colors.textTertiary} numberOfLines={1} style={styles.className}>
+                {classLabel}
+              </Text>
+              <Text variant="caption" color={colors.textTertiary} isTabular style={styles.time}>
+                {timeSuffix}
+              </Text>
+            </View>
+            {!isPillInline && <StatusPill status={status} />}
+          </View>
+          <View style={styles.trailing}>
+            {isPillInline && <StatusPill status={status} />}
+            <View style={styles.chevron}>
+              <Icon name="chevron-down" color={colors.brand} />
+            </View>
+          </View>
+        </Touchable>
+      </SwipeAction>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
+  details: { flexDirection: 'row', maxWidth: '100%' },
+  className: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  chevron: {
+    width: sizes.avatar,
+    height: sizes.avatar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    backgroundColor: colors.brandTint,
+  },
+});

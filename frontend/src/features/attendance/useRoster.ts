@@ -1,0 +1,21 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { listStudentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { getDayQueryOptions } from './dayQuery';
+import { buildRoster, findSharedNames, selectDayStructure, type Roster } from './roster';
+
+type RosterResult = { roster: Roster | undefined; error: Error | null; refetch: () => Promise<void> };
+
+/** Loads the day. Marking a student leaves `roster` unchanged, so it does not re-render the caller. */
+export function useRoster(date: string): RosterResult {
+  const queryClient = useQueryClient();
+  const dayOptions = getDayQueryOptions(date);
+  const { data: day, error } = useQuery({ ...dayOptions, select: selectDayStructure });
+
+  const hasSharedNames = useMemo(() => findSharedNames(day?.students ?? []).size > 0, [day]);
+  const { data: students } = useQuery({ ...listStudentsOptions(), enabled: hasSharedNames });
+
+  const roster = useMemo(() => day && buildRoster(day, students ?? []), [day, students]);
+  return { roster, error, refetch: () => queryClient.refetchQueries({ queryKey: dayOptions.queryKey }) };
+}
