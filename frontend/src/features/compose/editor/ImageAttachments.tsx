@@ -47,7 +47,7 @@ export function ImageAttachments(): ReactElement {
         <Notice
           tone="warning"
           message={t('compose.photos.permissionDenied')}
-          action={{ label: t('common.openSettings'), onPress: systemSettings.open }}
+          action={{ label: t('common.openSettings'), onPress: () => systemSettings.open() }}
         />
       )}
       {images.some((image) => image.status === 'failed') && (

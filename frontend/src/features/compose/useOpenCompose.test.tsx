@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAddressee, buildStudent, TODAY } from '../../../dev/testing/builders';
+import { createFakeApi } from '../../../dev/testing/fakeApi';
+import { advanceTime, renderWithProviders } from '../../../dev/testing/render';
+import { Button } from '../../components';
+import { useRecipientStore } from '../recipients/recipientStore';
+import { useDraftStore } from './draftStore';
+import { useOpenCompose } from './useOpenCompose';
+
+const mockNavigate = jest.fn();
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useNavigation: () => ({ navigate: mockNavigate }),
+}));
+
+const MINJI = buildStudent({ name: 'Minji' });
+const YUNA = buildStudent({ name: 'Yuna', guardians: [] });
+const MESSAGE = { body: 'Closed on Friday', title: 'Closure', imageKeys: ['img_1'] };
+
+type Action = (actions: ReturnType<typeof useOpenCompose>) => void;
+
+function OpenButton({ action }: { action: Action }) {
+  const actions = useOpenCompose();
+  return <Button label="Open" onPress={() => void action(actions)} />;
+}
+
+async function runAction(action: Action) {
+  const api = createFakeApi();
+  api.on('GET /students').reply([MINJI, YUNA, buildStudent({ name: 'Junho' })]);
+  const { user } = await renderWithProviders(<OpenButton action={action} />, { api });
+
+  async function pressButton(name: string) {
+    await user.press(screen.getByRole('button', { name }));
+    await advanceTime(1000);
+  }
+  await pressButton('Open');
+  return { pressButton };
+}
+
+function openAbsenceNotice(...studentIds: string[]) {
+  return runAction(({ openAttendanceNotice }) =>
+    openAttendanceNotice({ studentIds, status: 'absent', date: TODAY }),
+  );
+}
+
+beforeEach(() => mockNavigate.mockClear());
+
+it('opens the matching notice for the students’ guardians', async () => {
+  await openAbsenceNotice(MINJI.id);
+
+  expect(useDraftStore.getState().body).toBe('[Haneul Academy] [Student] missed class on Mon, Jan 11.');
+  expect(useRecipientStore.getState().recipients).toMatchObject([{ studentNames: ['Minji'] }]);
+  expect(mockNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Compose' }, { pop: true });
+});
+
+it('reports a student who is left out for lack of a guardian number', async () => {
+  await openAbsenceNotice(MINJI.id, YUNA.id);
+
+  expect(screen.getByText('1 student has no guardian number and was left out.')).toBeOnTheScreen();
+});
+
+it('does not open Compose when no student has a guardian number', async () => {
+  await openAbsenceNotice(YUNA.id);
+
+  expect(screen.getByText(/^This student has no guardian number/)).toBeOnTheScreen();
+  expect(mockNavigate).not.toHaveBeenCalled();
+});
+
+it('opens an earlier message with its title, images and recipients', async () => {
+  const recipient = buildAddressee();
+
+  await runAction(({ openMessage }) => openMessage(MESSAGE, [recipient]));
+
+  expect(useDraftStore.getState()).toMatchObject({
+    body: MESSAGE.body,
+    title: 'Closure',
+    images: [{ key: 'img_1' }],
+  });
+  expect(useRecipientStore.getState().recipients).toEqual([recipient]);
+});
+
+it.each([
+  { answer: 'Keep draft', expectedBody: 'Unsent' },
+  { answer: 'Replace', expectedBody: MESSAGE.body },
+])('asks before replacing a draft, and honours "$answer"', async ({ answer, expectedBody }) => {
+  useDraftStore.setState({ body: 'Unsent' });
+  const { pressButton } = await runAction(({ openMessage }) => openMessage(MESSAGE));
+
+  await pressButton(answer);
+
+  expect(useDraftStore.getState().body).toBe(expectedBody);
+});
