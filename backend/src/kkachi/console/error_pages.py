@@ -1,0 +1,60 @@
+"""Converts every exception in the console to an HTML page."""
+
+from http import HTTPStatus
+from urllib.parse import urlencode
+
+import structlog
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from kkachi.console.rendering import get_current_path, redirect_to, render_page
+from kkachi.console.security import SECURITY_HEADERS, InvalidCsrfTokenError
+from kkachi.console.sign_in import SIGN_IN_PATH
+from kkachi.errors import ApplicationError, UnauthorizedError
+
+logger = structlog.get_logger()
+
+
+def render_error_page(request: Request, status_code: int, *, is_form_expired: bool = False) -> Response:
+    return render_page(
+        request, "error.html", status_code=status_code, status=status_code, is_form_expired=is_form_expired
+    )
+
+
+def register_error_pages(app: FastAPI) -> None:
+    @app.exception_handler(UnauthorizedError)
+    async def handle_missing_session(request: Request, _: UnauthorizedError) -> Response:
+        if request.method != "GET":
+            return redirect_to(request, SIGN_IN_PATH)
+        return redirect_to(request, f"{SIGN_IN_PATH}?{urlencode({'next': get_current_path(request)})}")
+
+    @app.exception_handler(InvalidCsrfTokenError)
+    async def handle_invalid_csrf_token(request: Request, _: InvalidCsrfTokenError) -> Response:
+        return render_error_page(request, HTTPStatus.FORBIDDEN, is_form_expired=True)
+
+    @app.exception_handler(ApplicationError)
+    async def handle_application_error(request: Request, error: ApplicationError) -> Response:
+        return render_error_page(request, error.status_code)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        is_path_invalid = any(problem["loc"][0] == "path" for problem in error.errors())
+        return render_error_page(request, HTTPStatus.NOT_FOUND if is_path_invalid else HTTPStatus.BAD_REQUEST)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        return render_error_page(request, error.status_code)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(request: Request, error: OperationalError) -> Response:
+        logger.error("database_unavailable", exc_info=error)
+        return render_error_page(request, HTTPStatus.SERVICE_UNAVAILABLE)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _: Exception) -> Response:
+        response = render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR)
+        # This handler runs outside every middleware.
+        response.headers.update(SECURITY_HEADERS)
+        return response

@@ -1,0 +1,103 @@
+"""Cookie authentication, CSRF protection and response headers."""
+
+import hmac
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.datastructures import FormData
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from kkachi.auth.models import StaffAccount, StaffRole
+from kkachi.auth.service import authenticate_staff
+from kkachi.auth.tokens import TokenClaims, TokenKind, decode_token
+from kkachi.clock import get_current_time
+from kkachi.config import Settings
+from kkachi.console.cookies import SESSION_COOKIE
+from kkachi.dependencies import AppResources, DatabaseSession
+from kkachi.errors import ErrorCode, ForbiddenError
+
+CSRF_FIELD = "csrf_token"
+SECURITY_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; "
+        "form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "Strict-Transport-Security": "max-age=31536000",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+class InvalidCsrfTokenError(Exception):
+    pass
+
+
+@dataclass(frozen=True)
+class SignedInAdmin:
+    """What the layout shows. An error page is rendered after the database session has closed."""
+
+    display_name: str
+    academy_name: str
+
+
+def get_console_claims(request: Request, resources: AppResources) -> TokenClaims:
+    token = request.cookies.get(SESSION_COOKIE, "")
+    return decode_token(token, resources.settings, expected_kind=TokenKind.CONSOLE)
+
+
+ConsoleClaims = Annotated[TokenClaims, Depends(get_console_claims)]
+
+
+def require_admin_role(staff: StaffAccount) -> None:
+    if staff.role is not StaffRole.ADMIN:
+        raise ForbiddenError(ErrorCode.UNAUTHORIZED, f"Account staff_id={staff.id} has role={staff.role}")
+
+
+def get_current_admin(request: Request, claims: ConsoleClaims, session: DatabaseSession) -> StaffAccount:
+    staff = authenticate_staff(session, claims, now=get_current_time())
+    require_admin_role(staff)
+    request.state.signed_in_admin = SignedInAdmin(staff.display_name, staff.academy.name)
+    return staff
+
+
+CurrentAdmin = Annotated[StaffAccount, Depends(get_current_admin)]
+
+
+async def read_form_data(request: Request) -> AsyncIterator[FormData]:
+    async with request.form() as form_data:
+        yield form_data
+
+
+SubmittedData = Annotated[FormData, Depends(read_form_data)]
+
+
+def build_csrf_token(session_cookie: str, settings: Settings) -> str:
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, f"csrf:{session_cookie}".encode(), "sha256").hexdigest()
+
+
+async def verify_csrf_token(request: Request, form_data: SubmittedData, resources: AppResources) -> None:
+    if request.method == "GET":
+        return
+    session_cookie = request.cookies.get(SESSION_COOKIE, "")
+    expected_token = build_csrf_token(session_cookie, resources.settings)
+    submitted_token = str(form_data.get(CSRF_FIELD, ""))
+    if not (session_cookie and hmac.compare_digest(submitted_token.encode(), expected_token.encode())):
+        raise InvalidCsrfTokenError
+
+
+class SecurityHeadersMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).update(SECURITY_HEADERS)
+            await send(message)
+
+        await self.app(scope, receive, send_with_headers)

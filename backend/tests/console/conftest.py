@@ -1,0 +1,15 @@
+import pytest
+
+from kkachi.auth.models import StaffRole
+from tests.support.console import ConsoleClient
+
+
+@pytest.fixture
+def admin(factory):
+    return factory.create_staff(username="director", display_name="김원장", role=StaffRole.ADMIN)
+
+
+@pytest.fixture
+def console(app, factory, admin):
+    with ConsoleClient(app, factory, admin) as client:
+        yield client
