@@ -15,6 +15,7 @@ from kkachi.delivery.dispatcher import DISPATCH_INTERVAL_SECONDS, dispatch_texts
 from kkachi.delivery.jobs import DISPATCH_TASK_NAME, MAINTENANCE_TASK_NAME, SEND_TASK_NAME, enqueue_senders
 from kkachi.delivery.sender import send_due_texts
 from kkachi.delivery.settings import GatewaySettings
+from kkachi.delivery.smtp import load_tls_context
 from kkachi.logs import configure_logging
 from kkachi.media.service import delete_unattached_images
 from kkachi.resources import open_resources
@@ -25,6 +26,8 @@ MAINTENANCE_INTERVAL = timedelta(hours=1)
 RESERVED_THREAD_COUNT = 2
 
 gateway_settings = GatewaySettings()
+# An unreadable GATEWAY_CA_FILE stops the worker here, instead of failing every connection.
+load_tls_context(gateway_settings.ca_file)
 thread_count = gateway_settings.max_connections + RESERVED_THREAD_COUNT
 connection_semaphore = BoundedSemaphore(gateway_settings.max_connections)
 stop_event = Event()

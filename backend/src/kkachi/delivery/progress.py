@@ -42,7 +42,10 @@ def publish_progress(session: Session, resources: Resources) -> None:
     # This finishes a batch whose process stopped between committing a status and `record_progress`.
     finish_batches(session, true())
     key = get_changed_batches_key(resources)
-    members, _ = resources.redis.pipeline().smembers(key).delete(key).execute()
+    transaction = resources.redis.pipeline()
+    transaction.smembers(key)
+    transaction.delete(key)
+    members, _ = transaction.execute()
     if members:
         changed_ids = [UUID(member.decode()) for member in members]
         batches = select(MessageBatch.id, MessageBatch.academy_id).where(MessageBatch.id.in_(changed_ids))

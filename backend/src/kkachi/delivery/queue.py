@@ -1,10 +1,9 @@
 """The queue of due texts in the `recipients` table, and the changes to a locked row. The caller commits."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import ScalarResult, bindparam, func, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from kkachi.batches.models import FailReason, MessageBatch, Recipient, RecipientStatus
@@ -29,8 +28,8 @@ def count_due_recipients(session: Session, *, limit: int, now: datetime) -> int:
     return session.execute(select(func.count()).select_from(due_ids), {"now": now}).scalar_one()
 
 
-def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> Sequence[Recipient]:
-    return session.scalars(DUE_RECIPIENTS_QUERY, {"limit": limit, "now": now}).all()
+def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> ScalarResult[Recipient]:
+    return session.scalars(DUE_RECIPIENTS_QUERY, {"limit": limit, "now": now})
 
 
 def mark_submitted(recipient: Recipient, *, message_id: str, now: datetime) -> None:

@@ -5,9 +5,9 @@ submits the text. A crash before that commit frees the row for another sender. A
 explicit temporary refusal makes the row due again.
 """
 
+from collections.abc import Sequence
 from datetime import datetime
 from threading import Event
-from uuid import UUID
 
 import structlog
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select, update
@@ -44,7 +44,10 @@ IS_ACTIVE_GUARDIAN_QUERY = select(
     )
 )
 RECORD_ACCEPTANCE = (
-    update(Recipient).where(Recipient.id == bindparam("recipient_id")).values(accepted_at=bindparam("now"))
+    update(Recipient)
+    .where(Recipient.id == bindparam("recipient_id"))
+    .values(accepted_at=bindparam("now"))
+    .execution_options(synchronize_session=False)
 )
 RECORD_ACCEPTANCE_AS_SENT = RECORD_ACCEPTANCE.where(Recipient.reported_at.is_(None)).values(
     status=RecipientStatus.SENT, fail_reason=None, updated_at=bindparam("now")
@@ -55,32 +58,36 @@ logger = structlog.get_logger()
 
 def send_due_texts(resources: Resources, settings: GatewaySettings, stop_event: Event) -> bool:
     """Handle up to `TEXTS_PER_SENDER` due texts, and return whether another sender should follow."""
-    changed_batch_ids: set[UUID] = set()
-    handled_count = 0
     with resources.session_factory() as session:
         with session.begin():
             if not queue.count_due_recipients(session, limit=1, now=get_current_time()):
                 return False
         try:
             with open_provider(settings) as provider:
-                while handled_count < TEXTS_PER_SENDER and provider.is_connected and not stop_event.is_set():
-                    recipients = queue.lock_due_recipients(session, limit=1, now=get_current_time())
-                    if not recipients:
-                        session.commit()
-                        break
-                    if handle_recipient(session, provider, settings, recipients[0]):
-                        changed_batch_ids.add(recipients[0].batch_id)
-                    handled_count += 1
+                recipients = handle_due_recipients(session, provider, settings, stop_event)
         except GatewayUnavailableError as error:
-            changed_batch_ids |= record_connection_failure(session, error)
-        record_progress(session, resources, changed_batch_ids)
-    return handled_count == TEXTS_PER_SENDER
+            recipients = record_connection_failure(session, error)
+        record_progress(session, resources, {recipient.batch_id for recipient in recipients})
+    return len(recipients) == TEXTS_PER_SENDER
+
+
+def handle_due_recipients(
+    session: Session, provider: MessageProvider, settings: GatewaySettings, stop_event: Event
+) -> Sequence[Recipient]:
+    recipients: list[Recipient] = []
+    while len(recipients) < TEXTS_PER_SENDER and provider.is_connected and not stop_event.is_set():
+        recipient = queue.lock_due_recipients(session, limit=1, now=get_current_time()).first()
+        if recipient is None:
+            break
+        handle_recipient(session, provider, settings, recipient)
+        session.commit()
+        recipients.append(recipient)
+    return recipients
 
 
 def handle_recipient(
     session: Session, provider: MessageProvider, settings: GatewaySettings, recipient: Recipient
-) -> bool:
-    """Pause, fail or send the locked `recipient`, commit, and return whether its status is final."""
+) -> None:
     now = get_current_time()
     if resume_time := find_resume_time(recipient.batch.academy, now=now):
         queue.pause_batch(session, batch_id=recipient.batch_id, resume_time=resume_time)
@@ -88,8 +95,6 @@ def handle_recipient(
         queue.set_outcome(recipient, fail_reason=fail_reason, now=now)
     else:
         send_text(session, provider, settings, recipient)
-    session.commit()
-    return recipient.status is not RecipientStatus.SCHEDULED
 
 
 def find_rule_violation(session: Session, recipient: Recipient) -> FailReason | None:
@@ -149,12 +154,12 @@ def record_failure(session: Session, recipient: Recipient, error: GatewayError, 
         recipient.gateway_detail = sanitize_detail(str(error))
 
 
-def record_connection_failure(session: Session, error: GatewayUnavailableError) -> set[UUID]:
-    """Back off the texts that this connection would have carried. Return the batches with a failed one."""
+def record_connection_failure(session: Session, error: GatewayUnavailableError) -> Sequence[Recipient]:
+    """Back off the texts that this connection would have carried."""
     logger.warning("gateway_connection_failed", error=str(error))
     now = get_current_time()
-    recipients = queue.lock_due_recipients(session, limit=TEXTS_PER_SENDER, now=now)
+    recipients = queue.lock_due_recipients(session, limit=TEXTS_PER_SENDER, now=now).all()
     for recipient in recipients:
         queue.schedule_retry(recipient, detail=str(error), now=now)
     session.commit()
-    return {recipient.batch_id for recipient in recipients if recipient.status is RecipientStatus.FAILED}
+    return recipients
