@@ -4,7 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['src/api/generated', '**/dist', '**/.expo', 'test-results']),
+  globalIgnores(['src/api/generated', '**/dist', '**/.expo', 'test-results', '**/screenshots']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -4,6 +4,8 @@ import { createFakeServices, type FakeServices } from './fakes/services';
 
 declare global {
   interface Window {
+    /** Set by Playwright, so that the exported bundle does not depend on the test server's port. */
+    apiUrl?: string;
     /** Scripts the stand-ins from the browser console or from Playwright. */
     fakes: Omit<FakeServices, 'notifier'>;
   }

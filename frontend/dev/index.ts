@@ -8,13 +8,15 @@ import { createBrowserServices } from './browserServices';
 // react-native-modal uses this deprecated API.
 LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
-const isBrowser = Platform.OS === 'web';
+/** The development server runs on the computer that serves the bundle. */
+function getApiUrl(bundleHost: string): string {
+  return (
+    process.env.EXPO_PUBLIC_API_URL ?? `http://${bundleHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`
+  );
+}
 
-// The development server runs on the computer that serves the bundle.
-const host = isBrowser
-  ? window.location.hostname
-  : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
-const apiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
-
-registerApp(isBrowser ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl));
+if (Platform.OS === 'web') {
+  registerApp(createBrowserServices(window.apiUrl ?? getApiUrl(window.location.hostname)));
+} else {
+  registerApp(createDeviceServices(getApiUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname)));
+}
