@@ -14,6 +14,7 @@ from kkachi.attendance.router import router as attendance_router
 from kkachi.auth.router import router as auth_router
 from kkachi.batches.router import router as batches_router
 from kkachi.config import Settings
+from kkachi.delivery.router import router as delivery_router
 from kkachi.error_handlers import ERROR_RESPONSES, register_error_handlers
 from kkachi.events.hub import EventHub
 from kkachi.events.router import router as events_router
@@ -33,6 +34,7 @@ api_router.include_router(roster_router)
 api_router.include_router(attendance_router)
 api_router.include_router(batches_router)
 api_router.include_router(media_router)
+api_router.include_router(delivery_router)
 api_router.include_router(events_router)
 api_router.include_router(health_router)
 
