@@ -4,8 +4,6 @@ import signal
 import sys
 import time
 from contextlib import ExitStack, suppress
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import psycopg
@@ -92,13 +90,12 @@ def prepare_database(settings: Settings) -> None:
 def start_processes(stack: ExitStack, settings: Settings, *, host: str, port: int) -> list[Process]:
     smtp_port, inbox_port = port + SMTP_PORT_OFFSET, port + INBOX_PORT_OFFSET
     environment = build_environment(settings) | build_gateway_environment(smtp_port)
-    beat_schedule_path = Path(stack.enter_context(TemporaryDirectory())) / "schedule"
     api_url = f"http://{LOOPBACK_HOST}:{port}"
     celery = ["celery", "--quiet", "--app", "kkachi.worker"]
     commands = [
         ["dev.gateway", "--smtp-port", str(smtp_port), "--inbox-port", str(inbox_port), "--api-url", api_url],
-        [*celery, "worker", "--loglevel", "WARNING"],
-        [*celery, "beat", "--loglevel", "WARNING", "--schedule", str(beat_schedule_path)],
+        [*celery, "worker"],
+        [*celery, "beat"],
     ]
     gateway, worker, beat = [
         stack.enter_context(run_python_module(command, environment)) for command in commands

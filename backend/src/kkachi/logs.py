@@ -47,6 +47,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     )
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
+    logging.getLogger("uvicorn.error").setLevel(level)
     # Uvicorn's access log prints query strings, which can hold a searched name or phone number.
     logging.getLogger("uvicorn.access").disabled = True
 

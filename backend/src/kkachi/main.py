@@ -14,6 +14,7 @@ from kkachi.attendance.router import router as attendance_router
 from kkachi.auth.router import router as auth_router
 from kkachi.batches.router import router as batches_router
 from kkachi.config import Settings
+from kkachi.console.app import create_console_app
 from kkachi.delivery.router import router as delivery_router
 from kkachi.error_handlers import ERROR_RESPONSES, register_error_handlers
 from kkachi.events.hub import EventHub
@@ -65,6 +66,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     app.include_router(api_router)
+    app.mount("/admin", create_console_app())
     return app
 
 

@@ -2,7 +2,7 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, func
+from sqlalchemy import ForeignKey, UniqueConstraint, false, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kkachi.database import Base
@@ -43,3 +43,5 @@ class AttendanceChange(Base):
     status: Mapped[AttendanceStatus]
     changed_by: Mapped[UUID] = mapped_column(ForeignKey("staff_accounts.id"))
     changed_at: Mapped[dt.datetime]
+    # An administrator's correction: `changed_at` is not the time at which the student came or left.
+    is_correction: Mapped[bool] = mapped_column(server_default=false())

@@ -34,8 +34,8 @@ WRITE_STATUS_STATEMENT = text("""
         WHERE (record.student_id, record.status) IN (SELECT * FROM replaceable)
         RETURNING student_id, date, version, status, changed_by, changed_at
     )
-    INSERT INTO attendance_changes (student_id, date, version, status, changed_by, changed_at)
-    SELECT * FROM written
+    INSERT INTO attendance_changes (student_id, date, version, status, changed_by, changed_at, is_correction)
+    SELECT *, :is_correction FROM written
     RETURNING student_id, version
 """)
 
@@ -48,6 +48,7 @@ def write_status(
     status: AttendanceStatus,
     replaceable: Collection[tuple[UUID, AttendanceStatus]],
     now: datetime,
+    is_correction: bool = False,
 ) -> list[AttendanceRecordResponse]:
     """Set `status` where the (student id, stored status) pair is in `replaceable`. The caller commits."""
     rows = session.execute(
@@ -60,6 +61,7 @@ def write_status(
             "day": day,
             "status": status.value,
             "now": now,
+            "is_correction": is_correction,
         },
     )
     records = [

@@ -183,6 +183,7 @@ def upgrade() -> None:
         ),
         sa.Column("changed_by", sa.Uuid(), nullable=False),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_correction", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["changed_by"], ["staff_accounts.id"], name=op.f("fk_attendance_changes_changed_by")
         ),
