@@ -1,6 +1,118 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { BatchResponse } from '../../api/generated/types.gen';
+import {
+  Card,
+  CountBox,
+  CountBoxRow,
+  EmptyState,
+  Icon,
+  listContentStyle,
+  Screen,
+  SectionHeader,
+  statusAppearance,
+  TabHeader,
+} from '../../components';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { toAcademyDate, useDateFormatter, useToday } from '../../i18n/dates';
+import { useAcademy } from '../../session/account';
+import { colors, spacing } from '../../theme';
+import { getMonth, sumStatusCounts } from '../batches/batchRules';
+import { batchRowStyle, BatchSummary, getDeliveryDetails } from '../batches/BatchSummary';
+import { MonthCalendar } from '../batches/MonthCalendar';
+import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
+import { useMonthBatches } from '../batches/useMonthBatches';
+import { COUNTED_STATUSES, createHistoryMarks, getLatestBatches } from './historyRules';
+
+type LatestBatchesProps = { monthBatches: BatchResponse[]; today: string };
+
+function LatestBatches({ monthBatches, today }: LatestBatchesProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { utcOffset } = useAcademy();
+  const { formatShortDate } = useDateFormatter(utcOffset);
+  const batches = getLatestBatches(monthBatches);
+
+  if (batches.length === 0) {
+    return <EmptyState icon="send" title={t('history.empty.title')} message={t('history.empty.message')} />;
+  }
+  return (
+    <>
+      <SectionHeader title={t('history.latest')} />
+      {batches.map((batch) => {
+        const date = toAcademyDate(batch.scheduledAt, utcOffset);
+        const dateDetails = date === today ? [] : [{ text: formatShortDate(date) }];
+        return (
+          <Card
+            key={batch.id}
+            onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+            style={[batchRowStyle, styles.batch]}
+          >
+            <BatchSummary batch={batch} details={[...dateDetails, ...getDeliveryDetails(batch, t)]} />
+            <Icon name="chevron-right" size={18} color={colors.textTertiary} />
+          </Card>
+        );
+      })}
+    </>
+  );
+}
 
 export function HistoryScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday(useAcademy().utcOffset);
+  // Null follows today into the next month.
+  const [pickedMonth, setPickedMonth] = useState<string | null>(null);
+  const month = pickedMonth ?? getMonth(today);
+  const { monthQuery, batchesByDate } = useMonthBatches(month);
+  const { refresh, refreshControl } = usePullToRefresh(monthQuery.refetch);
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
+  const totals = monthQuery.data && sumStatusCounts(monthQuery.data);
+
+  return (
+    <Screen
+      banner={<QueryOfflineBanner query={monthQuery} />}
+      header={<TabHeader title={t('common.tabs.history')} />}
+      testID="history-screen"
+    >
+      <ScrollView ref={scrollView} contentContainerStyle={listContentStyle} refreshControl={refreshControl}>
+        <View style={styles.overview}>
+          <CountBoxRow>
+            {COUNTED_STATUSES.map((status) => (
+              <CountBox
+                key={status}
+                count={totals?.[status]}
+                label={t(`common.status.${status}`)}
+                tone={statusAppearance[status].tone}
+              />
+            ))}
+          </CountBoxRow>
+          <MonthCalendar
+            month={month}
+            today={today}
+            marks={createHistoryMarks(batchesByDate, t)}
+            onDayPress={(date) => navigation.navigate('HistoryDetail', { date })}
+            onMonthChange={(newMonth) => setPickedMonth(newMonth === getMonth(today) ? null : newMonth)}
+          />
+        </View>
+        {monthQuery.data ? (
+          <LatestBatches monthBatches={monthQuery.data} today={today} />
+        ) : (
+          <View style={styles.fallback}>
+            <QueryFallback query={monthQuery} skeletonRowCount={3} onRetry={refresh} />
+          </View>
+        )}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md },
+  batch: { marginBottom: spacing.sm },
+  fallback: { paddingTop: spacing.md },
+});

@@ -1,6 +1,119 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function BatchDetailScreen(): ReactElement {
-  return <View />;
+import type { RecipientResponse } from '../../api/generated/types.gen';
+import {
+  BackHeader,
+  listContentStyle,
+  NoResultsState,
+  Screen,
+  SearchField,
+  SectionHeader,
+} from '../../components';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import type { RootScreenProps } from '../../navigation/routes';
+import { createNameMatcher } from '../../rules/nameSearch';
+import { formatPhone } from '../../rules/phone';
+import { spacing } from '../../theme';
+import { BatchStatePill } from '../batches/BatchSummary';
+import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
+import { RecipientRow } from '../batches/RecipientRow';
+import { RecipientSheet, useRecipientSheet } from '../batches/RecipientSheet';
+import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
+import { BatchActions } from './BatchActions';
+import { BatchOverview } from './BatchOverview';
+import { useBatchDetail } from './useBatchDetail';
+
+const MIN_SEARCHABLE_RECIPIENT_COUNT = 10;
+
+function searchRecipients(recipients: RecipientResponse[], query: string, t: TFunction): RecipientResponse[] {
+  const isMatch = createNameMatcher(query.replaceAll('-', ''));
+  return recipients.filter((recipient) =>
+    [formatRecipientLabel(recipient, t), formatPhone(recipient.phone)].some((text) =>
+      isMatch(text.replaceAll('-', '')),
+    ),
+  );
 }
+
+export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { batchQuery, recipientsQuery } = useBatchDetail(route.params.batchId);
+  const { refresh, refreshControl } = usePullToRefresh(() =>
+    Promise.all([batchQuery.refetch(), recipientsQuery.refetch()]),
+  );
+  const [searchQuery, setSearchQuery] = useState('');
+  const batch = batchQuery.data;
+  const recipients = recipientsQuery.data;
+  const matches = useMemo(
+    () => searchRecipients(recipients ?? [], searchQuery, t),
+    [recipients, searchQuery, t],
+  );
+  const { openRecipient, ...sheet } = useRecipientSheet(matches);
+
+  return (
+    <Screen
+      banner={<QueryOfflineBanner query={batchQuery} />}
+      header={
+        <BackHeader
+          title={t('schedule.detail.title')}
+          action={batch && <BatchStatePill state={batch.state} />}
+        />
+      }
+      footer={batch && <BatchActions batch={batch} />}
+      isScrollable={!batch}
+      testID="batch-detail-screen"
+    >
+      {batch ? (
+        <FlashList
+          data={matches}
+          keyExtractor={(recipient) => recipient.id}
+          renderItem={({ item, index }) => (
+            <RecipientRow
+              recipient={item}
+              isFirst={index === 0}
+              isLast={index === matches.length - 1}
+              onPress={openRecipient}
+            />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={listContentStyle}
+          refreshControl={refreshControl}
+          ListHeaderComponent={
+            <>
+              <BatchOverview batch={batch} />
+              <SectionHeader title={t('schedule.detail.recipients', { count: batch.recipientCount })} />
+              {recipients && recipients.length >= MIN_SEARCHABLE_RECIPIENT_COUNT && (
+                <View style={styles.search}>
+                  <SearchField
+                    value={searchQuery}
+                    onChangeText={setSearchQuery}
+                    placeholder={t('schedule.detail.search')}
+                  />
+                </View>
+              )}
+            </>
+          }
+          ListEmptyComponent={
+            recipients ? (
+              <NoResultsState query={searchQuery} onClear={() => setSearchQuery('')} />
+            ) : (
+              <QueryFallback query={recipientsQuery} skeletonRowCount={3} onRetry={refresh} />
+            )
+          }
+        />
+      ) : (
+        <QueryFallback query={batchQuery} skeletonRowCount={5} onRetry={refresh} />
+      )}
+      <RecipientSheet {...sheet} batch={batch} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm },
+});

@@ -1,1 +1,73 @@
-export const history = {};
+export const history = {
+  latest: 'Latest',
+  useAgain: 'Use again',
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    today: 'Today',
+  },
+  batch: {
+    recipientCount_one: '{{count, number}} recipient',
+    recipientCount_other: '{{count, number}} recipients',
+    author: 'by {{name}}',
+    sending: 'Sending',
+    done: 'Finished',
+  },
+  counts: {
+    sent: '{{count, number}} sent',
+    failed: '{{count, number}} failed',
+    scheduled: '{{count, number}} scheduled',
+    waiting: '{{count, number}} waiting',
+  },
+  empty: {
+    title: 'Nothing sent this month',
+    message: 'Messages appear here with their results once they go out.',
+  },
+  filters: {
+    all: 'All {{count, number}}',
+    sent: 'Success {{count, number}}',
+    failed: 'Failed {{count, number}}',
+    scheduled: 'Scheduled {{count, number}}',
+  },
+  day: {
+    emptyTitle: 'No messages on this day',
+    emptyMessage: 'Go back and pick a day that has a count or a dot.',
+    noResults: {
+      sent: 'No successful texts',
+      failed: 'No failed texts',
+      scheduled: 'No scheduled texts',
+    },
+    noResultsMessage: 'This day’s other texts are under All.',
+    showAll: 'Show all',
+    offlineRemainder: 'You’re offline. Reconnect to see the rest.',
+    pageError: 'Couldn’t load the rest of the list.',
+  },
+  recipient: {
+    awaitingResult: 'Sending has started. The result appears here when the carrier reports it.',
+  },
+  failReasons: {
+    invalidNumber: 'Number not in service',
+    unreachable: 'Phone off or out of reach',
+    blocked: 'Blocked by the recipient or carrier',
+    rejected: 'Refused by the carrier',
+    guardianInactive: 'No longer a guardian’s number',
+    mmsNotSubscribed: 'Academy has no MMS subscription',
+    gatewayUnavailable: 'Messaging service was down',
+    outcomeUnknown: 'Interrupted, but may have arrived',
+    noDeliveryReport: 'Not confirmed, but may have arrived',
+  },
+  resend: {
+    button: 'Resend {{count, number}}',
+    title: 'Before you resend',
+    nothingToResend: 'No failed texts are left to resend.',
+    nobodyToResendTo: 'Nobody to resend to',
+    moreNames: '{{names}} and {{count, number}} more',
+    uncertain_one: 'This text may have arrived already, so resending could text them twice: {{names}}',
+    uncertain_other:
+      '{{count, number}} texts may have arrived already, so resending could text them twice: {{names}}',
+    unlisted: 'Left out because they are no longer on the student list: {{names}}',
+    confirmedOnly: 'Resend only the {{count, number}} that didn’t arrive',
+    includeUncertain_one: 'Resend anyway',
+    includeUncertain_other: 'Resend all {{count, number}} anyway',
+  },
+};

@@ -1,3 +1,43 @@
 import type { schedule as english } from '../en/schedule';
 
-export const schedule: typeof english = {};
+export const schedule: typeof english = {
+  select: '선택',
+  selectedCount: '{{count, number}}건 선택',
+  scheduledCount: '예약 {{count, number}}건',
+  movedFrom: '{{time}}에서 변경',
+  empty: {
+    title: '예약된 문자가 없어요',
+    message: '문자를 작성하고 예약하면 여기에 보여요.',
+    pastMessage: '이미 보낸 문자는 발송 내역에 있어요.',
+    showNext: '다음 예약: {{date}}',
+    compose: '문자 작성',
+    showHistory: '발송 내역 보기',
+  },
+  cancel: {
+    swipe: '예약 취소',
+    single: '예약 취소',
+    selected: '선택한 예약 취소',
+    title_one: '이 예약을 취소할까요?',
+    title_other: '예약 {{count, number}}건을 취소할까요?',
+    message_one: '문자 {{count, number}}통을 보내지 않아요. 취소하면 되돌릴 수 없어요.',
+    message_other: '문자 {{count, number}}통을 보내지 않아요. 취소하면 되돌릴 수 없어요.',
+    confirm_one: '예약 취소',
+    confirm_other: '예약 {{count, number}}건 취소',
+    keep: '예약 유지',
+    done_one: '예약 {{count, number}}건을 취소했어요',
+    done_other: '예약 {{count, number}}건을 취소했어요',
+    noneCancelled: '취소하지 못했어요',
+    skipped_one: '아래 문자는 이미 발송이 시작되어 취소하지 못했어요.',
+    skipped_other: '아래 {{count, number}}건은 이미 발송이 시작되어 취소하지 못했어요.',
+  },
+  detail: {
+    title: '문자 상세',
+    sendTime: '발송 시각',
+    requestedTime: '처음 요청한 시각',
+    author: '작성자',
+    type: '종류',
+    waiting: '대기',
+    recipients: '받는 사람 · {{count, number}}명',
+    search: '이름 또는 번호 검색',
+  },
+};

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '../../api/connection';
+import { getErrorMessage } from '../../api/errors';
+import { ErrorState, OfflineBanner, SkeletonList } from '../../components';
+import { useAcademy } from '../../session/account';
+
+type QueryFallbackProps = {
+  query: Pick<UseQueryResult, 'error' | 'isFetching'>;
+  skeletonRowCount: number;
+  onRetry: () => void;
+};
+
+/** The offline, error or loading state of a query that has no data. */
+export function QueryFallback({ query, skeletonRowCount, onRetry }: QueryFallbackProps): ReactElement {
+  const isOnline = useIsOnline();
+  if (!isOnline) return <ErrorState isOffline onRetry={onRetry} />;
+  if (query.error && !query.isFetching) {
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={onRetry} />;
+  }
+  return <SkeletonList rowCount={skeletonRowCount} />;
+}
+
+export function QueryOfflineBanner({
+  query,
+}: {
+  query: Pick<UseQueryResult, 'dataUpdatedAt'>;
+}): ReactElement {
+  const { utcOffset } = useAcademy();
+  return <OfflineBanner isOffline={!useIsOnline()} updatedAt={query.dataUpdatedAt} utcOffset={utcOffset} />;
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BatchResponse } from '../../api/generated/types.gen';
+import { Text, TextButton, Touchable } from '../../components';
+import { useDateFormatter } from '../../i18n/dates';
+import { useAcademy } from '../../session/account';
+import { colors, spacing } from '../../theme';
+import { getFirstLine } from '../batches/batchRules';
+import { firstCellStyle } from '../batches/RecipientRow';
+import { useOpenCompose } from '../compose/useOpenCompose';
+
+type Props = { batch: BatchResponse; isResendPending: boolean; onResend: (batch: BatchResponse) => void };
+
+export function BatchGroupHeader({ batch, isResendPending, onResend }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openMessage } = useOpenCompose();
+  const { formatTime } = useDateFormatter(useAcademy().utcOffset);
+  const author = t('history.batch.author', { name: batch.createdByName });
+
+  return (
+    <View style={[firstCellStyle, styles.header]}>
+      <Touchable
+        feedback="dim"
+        onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+        style={styles.texts}
+      >
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {getFirstLine(batch)}
+        </Text>
+        <Text variant="caption" color={colors.textTertiary} isTabular>
+          {[formatTime(batch.scheduledAt), batch.type, author].join(' · ')}
+        </Text>
+      </Touchable>
+      {batch.counts.failed > 0 ? (
+        <TextButton
+          label={t('history.resend.button', { count: batch.counts.failed })}
+          disabled={isResendPending}
+          onPress={() => onResend(batch)}
+        />
+      ) : (
+        <TextButton label={t('history.useAgain')} onPress={() => openMessage(batch)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
+});

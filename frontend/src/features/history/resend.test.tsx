@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { createBatchApi } from '../../../dev/testing/batchApi';
+import { buildGuardian, buildStudent, TODAY } from '../../../dev/testing/builders';
+import { advanceTime } from '../../../dev/testing/render';
+import { renderApp } from '../../../dev/testing/renderApp';
+import type { FailReason, RecipientResponse, StudentResponse } from '../../api/generated/types.gen';
+import { useDraftStore } from '../compose/draftStore';
+import { useRecipientStore } from '../recipients/recipientStore';
+
+const minji = buildStudent({ name: 'Minji', guardians: [buildGuardian({ phone: '+821055500111' })] });
+const hajun = buildStudent({ name: 'Hajun', guardians: [buildGuardian({ phone: '+821055500122' })] });
+
+function describeRow(student: StudentResponse, failReason: FailReason | null): Partial<RecipientResponse> {
+  return {
+    phone: student.guardians[0]!.phone,
+    guardianIds: student.guardians.map(({ id }) => id),
+    studentIds: [student.id],
+    studentNames: [student.name],
+    status: failReason ? 'failed' : 'sent',
+    failReason,
+  };
+}
+
+async function renderBatch(rowOverrides: Partial<RecipientResponse>[]) {
+  const { api, addBatch } = createBatchApi();
+  const { rows } = addBatch({ body: 'Hello [Student]', title: 'Snow', type: 'LMS' }, rowOverrides);
+  api.on('GET /students').reply([minji, hajun]);
+  const app = await renderApp({ api, route: { name: 'HistoryDetail', params: { date: TODAY } } });
+  await screen.findAllByTestId('recipient-row');
+  return { ...app, rows };
+}
+
+function getDraftPhones() {
+  return useRecipientStore.getState().recipients.map(({ phone }) => phone);
+}
+
+it('opens Compose with the same message and only the failed recipients', async () => {
+  const { user } = await renderBatch([describeRow(minji, 'unreachable'), describeRow(hajun, null)]);
+
+  await pressButton(user, 'Resend 1');
+
+  expect(screen.getByDisplayValue('Hello [Student]')).toBeOnTheScreen();
+  expect(getDraftPhones()).toEqual(['+821055500111']);
+});
+
+it('resends to the corrected number of a guardian', async () => {
+  const { user } = await renderBatch([{ ...describeRow(minji, 'invalidNumber'), phone: '+821055500177' }]);
+
+  await pressButton(user, 'Resend 1');
+
+  expect(getDraftPhones()).toEqual(['+821055500111']);
+});
+
+it.each(['outcomeUnknown', 'noDeliveryReport'] as const)(
+  'warns before it drafts a resend of a text that failed as %s',
+  async (failReason) => {
+    const { user } = await renderBatch([describeRow(minji, failReason)]);
+
+    await pressButton(user, 'Resend 1');
+
+    expect(screen.getByText(/could text them twice: Minji’s Mom/)).toBeOnTheScreen();
+    expect(getDraftPhones()).toEqual([]);
+  },
+);
+
+it.each([
+  ['Resend only the 1 that didn’t arrive', ['+821055500122']],
+  ['Resend all 2 anyway', ['+821055500122', '+821055500111']],
+  ['Close', []],
+])('applies the choice "%s" after the warning', async (choice, expectedPhones) => {
+  const { user } = await renderBatch([describeRow(minji, 'outcomeUnknown'), describeRow(hajun, 'blocked')]);
+  await pressButton(user, 'Resend 2');
+
+  await user.press(screen.getByText(choice));
+  await advanceTime(1_000);
+
+  expect(getDraftPhones()).toEqual(expectedPhones);
+});
+
+it('names a guardian who is no longer on the roster', async () => {
+  const { user } = await renderBatch([describeRow(buildStudent({ name: 'Yuna' }), 'guardianInactive')]);
+
+  await pressButton(user, 'Resend 1');
+
+  expect(screen.getByText(/no longer on the student list: Yuna’s Mom/)).toBeOnTheScreen();
+});
+
+it('does not resend a text that a late report has confirmed', async () => {
+  const { user, rows } = await renderBatch([describeRow(minji, 'noDeliveryReport')]);
+  Object.assign(rows[0]!, { status: 'sent', failReason: null });
+
+  await pressButton(user, 'Resend 1');
+
+  expect(screen.getByText('No failed texts are left to resend.')).toBeOnTheScreen();
+});
+
+it('does not resend from cached rows offline', async () => {
+  const { user, services } = await renderBatch([describeRow(minji, 'unreachable')]);
+  await setConnected(services, false);
+
+  await pressButton(user, 'Resend 1');
+
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(getDraftPhones()).toEqual([]);
+});
+
+it('opens Compose with the message alone for "Use again"', async () => {
+  const { user } = await renderBatch([describeRow(minji, null)]);
+
+  await pressButton(user, 'Use again');
+
+  expect(useDraftStore.getState()).toMatchObject({ body: 'Hello [Student]', title: 'Snow' });
+  expect(getDraftPhones()).toEqual([]);
+});
