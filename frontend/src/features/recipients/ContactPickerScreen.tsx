@@ -11,7 +11,7 @@ import { useAddressBook } from './contacts/useAddressBook';
 export function ContactPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
-  const { data: addressBook, isPending, refetch } = useAddressBook();
+  const { data: addressBook, isError, isPending, refetch } = useAddressBook();
 
   const notice = addressBook?.permission === 'limited' && (
     <LimitedAccessNotice onAccessChange={() => void refetch()} />
@@ -23,7 +23,7 @@ export function ContactPickerScreen(): ReactElement {
 
   function renderState(): ReactElement {
     if (isPending) return <SkeletonList rowCount={6} />;
-    if (!addressBook) {
+    if (isError) {
       return <ErrorState message={t('recipients.contactPicker.readFailed')} onRetry={() => void refetch()} />;
     }
     if (addressBook.permission === 'denied') {

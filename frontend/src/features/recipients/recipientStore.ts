@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { onAccountReset } from '../../session/accountReset';
 import { type DraftRecipient, mergeRecipients } from './mergeRecipients';
 
 type RecipientLists = {
@@ -39,3 +40,5 @@ export const useRecipientStore = create<RecipientState>()((set) => ({
   },
   clearRecipients: () => set(buildLists([])),
 }));
+
+onAccountReset(() => useRecipientStore.getState().clearRecipients());
