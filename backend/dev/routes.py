@@ -1,4 +1,4 @@
-"""Routes with which an end-to-end test gets an academy of its own."""
+"""Routes with which an end-to-end test gets an academy of its own and controls it."""
 
 from http import HTTPStatus
 from secrets import randbelow
@@ -10,6 +10,7 @@ from dev.seed.academy import PASSWORD, AcademyDescription, SeededAcademy, create
 from dev.seed.demo import create_large_academy
 from kkachi.auth.models import LoginSession, StaffAccount
 from kkachi.auth.service import revoke_sessions
+from kkachi.batches.models import MessageBatch
 from kkachi.clock import get_current_time
 from kkachi.dependencies import AppResources, DatabaseSession
 from kkachi.roster.schemas import GuardianResponse
@@ -55,6 +56,13 @@ def create_test_academy(
 def revoke_staff_sessions(staff_id: UUID, session: DatabaseSession, disable: bool = False) -> None:
     session.get_one(StaffAccount, staff_id).active = not disable
     revoke_sessions(session, LoginSession.staff_id == staff_id, now=get_current_time())
+    session.commit()
+
+
+@router.post("/batches/{batch_id}/make-due", status_code=HTTPStatus.NO_CONTENT)
+def make_batch_due(batch_id: UUID, session: DatabaseSession) -> None:
+    """Let the dispatcher start a batch without waiting out the minimum lead time."""
+    session.get_one(MessageBatch, batch_id).scheduled_at = get_current_time()
     session.commit()
 
 
