@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { useConnectionStore } from '../../src/api/connection';
 import { client } from '../../src/api/generated/client.gen';
@@ -53,6 +54,18 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Moves the app to the background or the foreground. */
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  await act(async () => {
+    for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (eventName === 'change') {
+        listener(state);
+      }
+    }
+  });
+}
+
 /** Discards the in-memory session as the end of the process would, and keeps the storage. */
 export async function closeApp() {
   await cleanupAsync();
@@ -60,6 +73,7 @@ export async function closeApp() {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
+  jest.mocked(AppState.addEventListener).mockClear();
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   await resetAccountData(createTestServices());

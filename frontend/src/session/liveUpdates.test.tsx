@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { buildAttendanceRecord, buildStudent } from '../../dev/testing/builders';
-import { advanceTime, renderWithProviders } from '../../dev/testing/render';
+import { advanceTime, renderWithProviders, setAppState } from '../../dev/testing/render';
 import { StudentListProbe } from '../../dev/testing/StudentListProbe';
 import { listBatchesOptions } from '../api/generated/@tanstack/react-query.gen';
 import { useServerEvent } from './liveUpdates';
@@ -12,16 +11,6 @@ async function renderWithOutdatedRoster() {
   const result = await renderWithProviders(<StudentListProbe />);
   result.api.on('GET /students').reply([buildStudent({ name: 'Minji' })]);
   return result;
-}
-
-async function setAppState(state) {
-  await act(async () => {
-    for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      if (eventName === 'change') {
-        listener(state);
-      }
-    }
-  });
 }
 
 function BatchListProbe() {
