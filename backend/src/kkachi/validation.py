@@ -20,6 +20,7 @@ class ValueErrorCode(StrEnum):
     UNSUPPORTED_CHARACTERS = auto()
     INVALID_PHONE = auto()
     DUPLICATE_PHONE = auto()
+    INVALID_TIME = auto()
     INVALID_USERNAME = auto()
     USERNAME_TAKEN = auto()
     LAST_ADMIN = auto()

@@ -6,6 +6,7 @@ from pydantic import BaseModel, ValidationInfo, field_validator
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
+from kkachi.batches.send_time import SATURDAY
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import AcademyEvent
 from kkachi.validation import InvalidValueError, MinuteTime, ValueErrorCode
@@ -40,3 +41,10 @@ def update_sending_settings(session: Session, *, academy: Academy, settings: Sen
     academy.mms_enabled = settings.mms_enabled
     publish_after_commit(session, academy.id, AcademyEvent())
     session.commit()
+
+
+def is_outside_window(academy: Academy, weekday: int, start_time: time) -> bool:
+    """Return whether a text written at the start of a class would be moved to a later time."""
+    if weekday >= SATURDAY and not academy.weekend_sending:
+        return True
+    return not academy.send_window_start <= start_time <= academy.send_window_end
