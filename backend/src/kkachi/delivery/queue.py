@@ -1,9 +1,10 @@
-"""The queue of due texts in the `recipients` table, and the changes to a locked row. The caller commits."""
+"""The queue of due texts in the `recipients` table, and the changes to its rows. The caller commits."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ScalarResult, bindparam, func, select, update
+from sqlalchemy import bindparam, func, literal_column, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from kkachi.batches.models import FailReason, MessageBatch, Recipient, RecipientStatus
@@ -17,9 +18,19 @@ DUE_RECIPIENTS_QUERY = (
     .options(joinedload(Recipient.batch, innerjoin=True).joinedload(MessageBatch.academy, innerjoin=True))
     .where(IS_DUE)
     .order_by(Recipient.index, Recipient.next_attempt_at)
-    .limit(bindparam("limit"))
     .with_for_update(of=Recipient, skip_locked=True)
     .execution_options(populate_existing=True)
+)
+# These run once per text, so they are built once and bypass the ORM. With the limit as a parameter,
+# PostgreSQL would plan the query again for each text.
+NEXT_DUE_RECIPIENT_QUERY = DUE_RECIPIENTS_QUERY.limit(literal_column("1"))
+UPDATE_RECIPIENT = update(Recipient).where(Recipient.id == bindparam("recipient_id"))
+MARK_SUBMITTED = UPDATE_RECIPIENT.values(
+    provider_message_id=bindparam("message_id"), submitted_at=bindparam("now"), next_attempt_at=None
+)
+MARK_ACCEPTED = UPDATE_RECIPIENT.values(accepted_at=bindparam("now"))
+MARK_ACCEPTED_AND_SENT = MARK_ACCEPTED.where(Recipient.reported_at.is_(None)).values(
+    status=RecipientStatus.SENT, fail_reason=None, gateway_detail=None, updated_at=bindparam("now")
 )
 
 
@@ -28,14 +39,22 @@ def count_due_recipients(session: Session, *, limit: int, now: datetime) -> int:
     return session.execute(select(func.count()).select_from(due_ids), {"now": now}).scalar_one()
 
 
-def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> ScalarResult[Recipient]:
-    return session.scalars(DUE_RECIPIENTS_QUERY, {"limit": limit, "now": now})
+def lock_next_due_recipient(session: Session, *, now: datetime) -> Recipient | None:
+    return session.scalar(NEXT_DUE_RECIPIENT_QUERY, {"now": now})
 
 
-def mark_submitted(recipient: Recipient, *, message_id: str, now: datetime) -> None:
-    recipient.provider_message_id = message_id
-    recipient.submitted_at = now
-    recipient.next_attempt_at = None
+def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> Sequence[Recipient]:
+    return session.scalars(DUE_RECIPIENTS_QUERY.limit(limit), {"now": now}).all()
+
+
+def mark_submitted(session: Session, *, recipient_id: UUID, message_id: str, now: datetime) -> None:
+    parameters = {"recipient_id": recipient_id, "message_id": message_id, "now": now}
+    session.connection().execute(MARK_SUBMITTED, parameters)
+
+
+def mark_accepted(session: Session, *, recipient_id: UUID, counts_as_sent: bool, now: datetime) -> None:
+    statement = MARK_ACCEPTED_AND_SENT if counts_as_sent else MARK_ACCEPTED
+    session.connection().execute(statement, {"recipient_id": recipient_id, "now": now})
 
 
 def set_outcome(

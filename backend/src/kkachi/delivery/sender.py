@@ -10,7 +10,7 @@ from datetime import datetime
 from threading import Event
 
 import structlog
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from kkachi.batches.models import FailReason, MessageType, Recipient, RecipientSource, RecipientStatus
@@ -34,7 +34,6 @@ from kkachi.media.service import get_image_data
 from kkachi.resources import Resources
 from kkachi.roster.models import Guardian, Student
 
-# These run once per text, so they are built once.
 IS_ACTIVE_GUARDIAN_QUERY = select(
     exists().where(
         Guardian.phone == bindparam("phone"),
@@ -42,15 +41,6 @@ IS_ACTIVE_GUARDIAN_QUERY = select(
         Student.id == any_(bindparam("student_ids", type_=ARRAY(Uuid))),
         Student.active,
     )
-)
-RECORD_ACCEPTANCE = (
-    update(Recipient)
-    .where(Recipient.id == bindparam("recipient_id"))
-    .values(accepted_at=bindparam("now"))
-    .execution_options(synchronize_session=False)
-)
-RECORD_ACCEPTANCE_AS_SENT = RECORD_ACCEPTANCE.where(Recipient.reported_at.is_(None)).values(
-    status=RecipientStatus.SENT, fail_reason=None, updated_at=bindparam("now")
 )
 
 logger = structlog.get_logger()
@@ -76,7 +66,7 @@ def handle_due_recipients(
 ) -> Sequence[Recipient]:
     recipients: list[Recipient] = []
     while len(recipients) < TEXTS_PER_SENDER and provider.is_connected and not stop_event.is_set():
-        recipient = queue.lock_due_recipients(session, limit=1, now=get_current_time()).first()
+        recipient = queue.lock_next_due_recipient(session, now=get_current_time())
         if recipient is None:
             break
         handle_recipient(session, provider, settings, recipient)
@@ -114,14 +104,20 @@ def send_text(
     text = build_outgoing_text(session, settings, recipient)
     try:
         provider.prepare_text(text)
-        queue.mark_submitted(recipient, message_id=text.message_id, now=get_current_time())
+        queue.mark_submitted(
+            session, recipient_id=recipient.id, message_id=text.message_id, now=get_current_time()
+        )
         session.commit()
         provider.submit_text()
     except GatewayError as error:
         record_failure(session, recipient, error, now=get_current_time())
     else:
-        statement = RECORD_ACCEPTANCE if settings.sends_reports else RECORD_ACCEPTANCE_AS_SENT
-        session.execute(statement, {"recipient_id": recipient.id, "now": get_current_time()})
+        queue.mark_accepted(
+            session,
+            recipient_id=recipient.id,
+            counts_as_sent=not settings.sends_reports,
+            now=get_current_time(),
+        )
 
 
 def build_outgoing_text(session: Session, settings: GatewaySettings, recipient: Recipient) -> OutgoingText:
@@ -158,7 +154,7 @@ def record_connection_failure(session: Session, error: GatewayUnavailableError) 
     """Back off the texts that this connection would have carried."""
     logger.warning("gateway_connection_failed", error=str(error))
     now = get_current_time()
-    recipients = queue.lock_due_recipients(session, limit=TEXTS_PER_SENDER, now=now).all()
+    recipients = queue.lock_due_recipients(session, limit=TEXTS_PER_SENDER, now=now)
     for recipient in recipients:
         queue.schedule_retry(recipient, detail=str(error), now=now)
     session.commit()
