@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -15,7 +15,6 @@ type Props = ModalProps & { placement: 'bottom' | 'center'; children: ReactNode 
 
 /** The backdrop, motion and dismissal that `BottomSheet` and `ConfirmDialogHost` share. */
 export function ModalFrame({ isVisible, onClose, onHidden, placement, children }: Props): ReactElement {
-  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const enterDuration = isMotionReduced ? REDUCED_MOTION_DURATION_MS : ENTER_DURATION_MS;
   const exitDuration = isMotionReduced ? REDUCED_MOTION_DURATION_MS : EXIT_DURATION_MS;
@@ -32,12 +31,8 @@ export function ModalFrame({ isVisible, onClose, onHidden, placement, children }
       backdropTransitionInTiming={enterDuration}
       backdropTransitionOutTiming={exitDuration}
       customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
-      deviceWidth={width}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
-      onSwipeComplete={onClose}
-      swipeDirection={isSheet ? 'down' : undefined}
-      propagateSwipe
       statusBarTranslucent
       style={styles[placement]}
     >

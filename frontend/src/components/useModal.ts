@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export type ModalProps = { isVisible: boolean; onClose: () => void; onHidden?: () => void };
 
@@ -18,6 +19,7 @@ export function useModal(): ModalController {
   const { onHidden, ...actions } = useMemo(
     () => ({
       open: (): void => {
+        Keyboard.dismiss();
         pendingAction.current = null;
         setIsVisible(true);
       },

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useModal } from '../../components';
 import { useToday } from '../../i18n/dates';
@@ -22,7 +21,6 @@ export function HomeScreen(): ReactElement {
 
   const openStudent = useCallback(
     (student: RosterStudent) => {
-      Keyboard.dismiss();
       setSheetStudent(student);
       openSheet();
     },
