@@ -29,7 +29,6 @@ class ValueErrorCode(StrEnum):
     CLASS_NAME_TAKEN = auto()
     DUPLICATE_SESSION = auto()
     PAST_DATE = auto()
-    FUTURE_DATE = auto()
     STALE_VERSION = auto()
 
 

@@ -9,6 +9,8 @@ from kkachi.academies.models import Academy
 from kkachi.batches.send_time import SATURDAY
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import AcademyEvent
+from kkachi.roster.classes import list_classes_with_slots
+from kkachi.roster.models import AcademyClass
 from kkachi.validation import InvalidValueError, MinuteTime, ValueErrorCode
 
 
@@ -48,3 +50,11 @@ def is_outside_window(academy: Academy, weekday: int, start_time: time) -> bool:
     if weekday >= SATURDAY and not academy.weekend_sending:
         return True
     return not academy.send_window_start <= start_time <= academy.send_window_end
+
+
+def list_classes_outside_window(session: Session, academy: Academy) -> list[AcademyClass]:
+    return [
+        academy_class
+        for academy_class in list_classes_with_slots(session, academy_id=academy.id)
+        if any(is_outside_window(academy, slot.weekday, slot.start_time) for slot in academy_class.slots)
+    ]

@@ -5,6 +5,16 @@ from fastapi.staticfiles import StaticFiles
 
 from kkachi.console import sign_in
 from kkachi.console.error_pages import register_error_pages
+from kkachi.console.pages import (
+    class_detail,
+    classes,
+    closures,
+    overview,
+    register,
+    settings,
+    staff,
+    students,
+)
 from kkachi.console.security import (
     SecurityHeadersMiddleware,
     get_current_admin,
@@ -17,6 +27,14 @@ admin_router = APIRouter(
     dependencies=[Depends(read_form_data), Depends(get_current_admin), Depends(verify_csrf_token)]
 )
 admin_router.include_router(sign_in.router)
+admin_router.include_router(overview.router)
+admin_router.include_router(register.router)
+admin_router.include_router(students.router)
+admin_router.include_router(classes.router)
+admin_router.include_router(class_detail.router)
+admin_router.include_router(closures.router)
+admin_router.include_router(staff.router)
+admin_router.include_router(settings.router)
 
 
 def create_console_app() -> FastAPI:

@@ -62,4 +62,5 @@ async def get_submitted_form(form_data: SubmittedData) -> Form:
     return Form(MultiDict(text_items))
 
 
+# Empty in a GET request.
 SubmittedForm = Annotated[Form, Depends(get_submitted_form)]

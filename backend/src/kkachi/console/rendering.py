@@ -12,6 +12,7 @@ from fastapi import Request, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from kkachi.academies.settings import is_outside_window
 from kkachi.console.cookies import CONSOLE_PATH, NOTICE_COOKIE, SESSION_COOKIE, set_cookie
 from kkachi.console.security import build_csrf_token
 from kkachi.console.translation import Language, get_language, load_translations
@@ -33,7 +34,11 @@ def get_environment(language: Language) -> Environment:
     # The extension adds this method at run time.
     environment.install_gettext_translations(load_translations(language), newstyle=True)  # type: ignore[attr-defined]
     locale = language.value
-    environment.globals.update(language=language, weekday_names=get_day_names("abbreviated", locale=locale))
+    environment.globals.update(
+        language=language,
+        weekday_names=get_day_names("abbreviated", locale=locale),
+        is_outside_window=is_outside_window,
+    )
     environment.filters.update(
         phone=format_phone,
         number=partial(format_decimal, locale=locale),

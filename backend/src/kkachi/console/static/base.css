@@ -52,6 +52,7 @@ button, input, select { font: inherit; color: inherit; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .row.spread { justify-content: space-between; }
 .columns { display: grid; grid-template-columns: minmax(0, 3fr) minmax(0, 2fr); align-items: start; gap: 16px; }
+.columns.even { grid-template-columns: repeat(2, minmax(0, 1fr)); }
 .narrow { max-width: 720px; }
 
 .shell { display: grid; grid-template-columns: 248px minmax(0, 1fr); min-height: 100vh; }
@@ -77,7 +78,7 @@ button, input, select { font: inherit; color: inherit; }
 .standalone { max-width: 440px; min-height: 100vh; margin: 0 auto; padding: 32px 16px; justify-content: center; }
 
 @media (max-width: 1100px) {
-  .columns { grid-template-columns: minmax(0, 1fr); }
+  .columns, .columns.even { grid-template-columns: minmax(0, 1fr); }
 }
 @media (max-width: 860px) {
   .shell { display: block; }

@@ -1,4 +1,4 @@
-// The console works without this script. It only guards against a double submit and against losing edits.
+// The console works without this script. It adds conveniences, and guards against double submits and lost edits.
 const RESUBMIT_DELAY_MS = 3000;
 
 const editedForms = new Set(document.querySelectorAll('form[data-unsaved-guard="edited"]'));
@@ -21,6 +21,15 @@ document.addEventListener('submit', (event) => {
 window.addEventListener('beforeunload', (event) => {
   if (editedForms.size > 0) event.preventDefault();
 });
+
+for (const button of document.querySelectorAll('[data-reveals]')) {
+  const input = document.getElementById(button.dataset.reveals);
+  button.hidden = false;
+  button.addEventListener('click', () => {
+    input.type = input.type === 'password' ? 'text' : 'password';
+    button.setAttribute('aria-pressed', input.type === 'text');
+  });
+}
 
 document.querySelector('[aria-invalid="true"]')?.focus();
 document.querySelector('.navigation [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });

@@ -8,6 +8,7 @@
   <link rel="icon" href="/admin/static/logo.svg">
   <link rel="stylesheet" href="/admin/static/base.css">
   <link rel="stylesheet" href="/admin/static/components.css">
+  <link rel="stylesheet" href="/admin/static/pages.css">
   {% block head %}{% endblock %}
   <script type="module" src="/admin/static/console.js"></script>
 </head>

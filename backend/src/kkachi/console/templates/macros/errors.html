@@ -15,6 +15,8 @@
     {{- _("Enter a mobile number that starts with 010.") -}}
   {% elif error.code == "duplicate_phone" %}
     {{- _("Another guardian of this student has this number.") -}}
+  {% elif error.code == "invalid_time" %}
+    {{- _("Use 24-hour times, such as 15:30.") -}}
   {% elif error.code == "invalid_username" %}
     {{- _("Use 2 to 40 letters, digits or . _ @ - with no spaces.") -}}
   {% elif error.code == "username_taken" %}
@@ -32,8 +34,6 @@
     {{- _("The class already meets at this time.") -}}
   {% elif error.code == "past_date" %}
     {{- _("Choose today or a later date.") -}}
-  {% elif error.code == "future_date" %}
-    {{- _("Choose today or an earlier date.") -}}
   {% elif error.code == "stale_version" %}
     {{- _("Someone changed this while you were editing. Check it and save again.") -}}
   {% endif %}

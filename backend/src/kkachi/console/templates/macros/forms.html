@@ -34,6 +34,10 @@
     <input class="input" id="{{ name }}" name="{{ name }}" type="{{ type }}"
            value="{{ form.values.get(name, '') if type != 'password' }}"
            {{- error_attributes(form, name) }}{{ kwargs|xmlattr }}>
+    {% if type == "password" %}
+      <button class="reveal-button" type="button" aria-label="{{ _('Show what I typed') }}" aria-pressed="false"
+              data-reveals="{{ name }}" hidden>{{ icon("eye") }}</button>
+    {% endif %}
     {{ field_error(form, name) }}
     {% if hint and name not in form.errors %}<p class="caption">{{ hint }}</p>{% endif %}
   </div>
@@ -60,7 +64,7 @@
 {% macro choice(form, name, label, value="on", type="checkbox", hint="") %}
   <label class="choice">
     <input type="{{ type }}" name="{{ name }}" value="{{ value }}"
-           {{ "checked" if value|string in form.values.getlist(name) }}>
+           {{ "checked" if value|string in form.values.getlist(name) }}{{ error_attributes(form, name) }}>
     <span>{{ label }} {% if hint %}<span class="caption">{{ hint }}</span>{% endif %}</span>
   </label>
 {% endmacro %}
