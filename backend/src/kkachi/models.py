@@ -5,4 +5,5 @@ import kkachi.attendance.models
 import kkachi.auth.models
 import kkachi.batches.models
 import kkachi.media.models
-import kkachi.roster.models  # noqa: F401
+import kkachi.roster.models
+import kkachi.roster_import.models  # noqa: F401

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -83,6 +84,19 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("NOT is_attached"),
     )
+    op.create_table(
+        "roster_uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("academy_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("file_data", sa.LargeBinary(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["academy_id"], ["academies.id"], name=op.f("fk_roster_uploads_academy_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_roster_uploads")),
+    )
+    op.create_index(op.f("ix_roster_uploads_academy_id"), "roster_uploads", ["academy_id"], unique=False)
     op.create_table(
         "students",
         sa.Column("id", sa.Uuid(), nullable=False),
