@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPickedPhotos, renderCompose } from '../../../../dev/testing/compose';
+import { setAppState } from '../../../../dev/testing/render';
 
 function queryThumbnails() {
   return screen.queryAllByRole('button', { name: /^Remove photo/ });
@@ -125,10 +125,9 @@ describe('when photo access is denied', () => {
   it('removes the explanation on returning with access granted', async () => {
     const { services } = await renderWithDeniedPermission();
     expect(screen.getByText(/Photo access is off/)).toBeOnTheScreen();
-    const [, notifyAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
     services.photos.setPermissionGranted(true);
-    await act(async () => notifyAppState('active'));
+    await setAppState('active');
 
     expect(screen.queryByText(/Photo access is off/)).toBeNull();
   });
