@@ -1,6 +1,7 @@
 """An administrator's correction of one student's day. It is appended to the log and erases nothing."""
 
 from datetime import date, datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -16,7 +17,9 @@ from kkachi.validation import InvalidValueError, ValueErrorCode
 
 
 class Correction(BaseModel):
-    arrival_status: AttendanceStatus
+    arrival_status: Literal[
+        AttendanceStatus.ARRIVED, AttendanceStatus.LATE, AttendanceStatus.ABSENT, AttendanceStatus.NOT_PRESENT
+    ]
     has_left: bool = False
     # The number of changes that the administrator saw.
     version: int

@@ -21,7 +21,6 @@ from kkachi.errors import ErrorCode, ForbiddenError
 
 CSRF_FIELD = "csrf_token"
 SECURITY_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; "
         "form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
@@ -97,7 +96,10 @@ class SecurityHeadersMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).update(SECURITY_HEADERS)
+                headers = MutableHeaders(scope=message)
+                headers.update(SECURITY_HEADERS)
+                # Pages hold personal data. Only static files have an ETag, and they are revalidated.
+                headers["Cache-Control"] = "no-cache" if "ETag" in headers else "no-store"
             await send(message)
 
         await self.app(scope, receive, send_with_headers)

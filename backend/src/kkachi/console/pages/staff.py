@@ -67,7 +67,7 @@ def issue_account(
         return render_page(request, "staff/new.html", status_code=form.status_code, form=form)
     notice = translate_text(
         request,
-        "%(name)s can now sign in to the app with academy code %(code)s and username %(username)s.",
+        "%(name)s can now sign in to the app with academy code “%(code)s” and username “%(username)s”.",
         name=account.display_name,
         code=admin.academy.code,
         username=account.username,

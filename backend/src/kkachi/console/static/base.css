@@ -25,6 +25,8 @@
   --control-height: 44px;
 }
 * { box-sizing: border-box; }
+/* Keeps a focused field clear of the pinned Save button. */
+html { scroll-padding-bottom: 96px; }
 body {
   margin: 0;
   background: var(--screen-background);

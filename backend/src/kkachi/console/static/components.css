@@ -8,7 +8,7 @@
 .button:hover { filter: brightness(0.96); text-decoration: none; }
 .button:active { transform: scale(0.98); }
 .button:disabled { opacity: 0.5; cursor: not-allowed; }
-.button.primary { border-color: transparent; background: var(--action); color: var(--card-background); }
+.button.primary { min-width: 88px; border-color: transparent; background: var(--action); color: var(--card-background); }
 .button.tinted { border-color: transparent; background: var(--action-tint); color: var(--action); }
 .button.danger { border-color: transparent; background: var(--danger-tint); color: var(--danger); }
 .button.destructive { border-color: transparent; background: var(--destructive); color: var(--card-background); }
@@ -21,7 +21,7 @@
 .tone-info { --tone: var(--action); --tone-tint: var(--action-tint); }
 .tone-brand { --tone: var(--brand); --tone-tint: var(--left-tint); }
 .tone-neutral { --tone: var(--text-secondary); --tone-tint: var(--neutral-tint); }
-.pill { display: inline-flex; align-items: center; gap: 4px; max-width: 100%; padding: 3px 10px; border-radius: 12px; background: var(--tone-tint); color: var(--tone); font-size: 0.75rem; font-weight: 600; vertical-align: middle; }
+.pill { display: inline-flex; align-items: center; gap: 4px; max-width: 100%; padding: 3px 10px; border-radius: 12px; background: var(--tone-tint); color: var(--tone); font-size: 0.75rem; font-weight: 600; overflow-wrap: anywhere; vertical-align: middle; }
 .banner { display: flex; gap: 8px; padding: 12px 16px; border-radius: 12px; background: var(--tone-tint); color: var(--tone); }
 .banner > .icon { margin-top: 2px; }
 .banner > div { min-width: 0; }
@@ -41,6 +41,7 @@ legend.field-label { margin-bottom: 6px; }
 .field-error { display: flex; gap: 4px; color: var(--danger); font-size: 0.8125rem; }
 .field-error .icon { margin-top: 2px; }
 .input { width: 100%; min-width: 0; height: var(--control-height); padding: 0 12px; border: 1px solid var(--control-outline); border-radius: 12px; background: var(--card-background); font-size: 1rem; }
+select.input { padding-right: 36px; background: var(--card-background) url('select-arrow.svg') no-repeat right 12px center; text-overflow: ellipsis; appearance: none; }
 .input:focus { border-color: var(--action); outline: 1px solid var(--action); outline-offset: 0; }
 .input[aria-invalid='true'] { border-color: var(--destructive); outline-color: var(--destructive); }
 .input::placeholder { color: var(--text-tertiary); }
@@ -69,7 +70,7 @@ input[type='checkbox'], input[type='radio'] { flex: none; width: 18px; height: 1
 .table tbody tr { position: relative; border-top: 1px solid var(--outline); }
 .table tbody tr:has(.row-link):hover { background: var(--screen-background); }
 .table .actions { padding-block: 4px; text-align: right; }
-.row-link { color: inherit; font-weight: 600; }
+.row-link { color: inherit; font-weight: 600; overflow-wrap: anywhere; }
 .row-link::after { position: absolute; inset: 0; content: ''; }
 .list { padding: 0; list-style: none; }
 .list > li { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 6px 24px; border-top: 1px solid var(--outline); }

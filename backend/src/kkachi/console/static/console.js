@@ -1,5 +1,6 @@
 // The console works without this script. It adds conveniences, and guards against double submits and lost edits.
 const RESUBMIT_DELAY_MS = 3000;
+const SCROLL_MARGIN_PX = 48;
 
 const editedForms = new Set(document.querySelectorAll('form[data-unsaved-guard="edited"]'));
 let lastSubmitTime = -Infinity;
@@ -32,4 +33,10 @@ for (const button of document.querySelectorAll('[data-reveals]')) {
 }
 
 document.querySelector('[aria-invalid="true"]')?.focus();
-document.querySelector('.navigation [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+
+// Only the horizontal position changes, so a focused field stays in view.
+for (const element of document.querySelectorAll('.navigation [aria-current], .register .today')) {
+  const container = element.closest('.navigation, .register-scroll');
+  const overflow = element.getBoundingClientRect().right - container.getBoundingClientRect().right;
+  container.scrollLeft += overflow + SCROLL_MARGIN_PX;
+}

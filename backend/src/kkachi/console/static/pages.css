@@ -1,10 +1,10 @@
 /* Parts that belong to one page. */
 .steps { counter-reset: step; }
 .steps > li { flex-wrap: wrap; gap: 12px 16px; padding-block: 16px; counter-increment: step; }
-.steps .list-body { flex-basis: 220px; }
+.steps .list-body { flex-basis: 200px; }
 .step-number { display: grid; flex: none; place-items: center; align-self: flex-start; width: 32px; height: 32px; border-radius: 50%; background: var(--tone-tint); color: var(--tone); font-weight: 700; }
 .step-number:empty::before { content: counter(step); }
-.list-link { display: flex; flex: 1; align-items: center; gap: 12px; min-width: 0; min-height: var(--control-height); color: inherit; }
+.list-link { display: flex; flex: 1; align-items: center; gap: 12px; min-width: 0; min-height: var(--control-height); color: inherit; overflow-wrap: anywhere; }
 .list-link > .icon { color: var(--tone, var(--text-tertiary)); }
 .session-time { color: var(--brand); font-weight: 700; }
 .not-held { color: var(--text-tertiary); text-decoration: line-through; }
@@ -23,6 +23,7 @@ progress::-moz-progress-bar { background: var(--success); }
 .card .sticky-actions { background: var(--card-background); }
 
 .month-picker { display: flex; align-items: center; gap: 8px; }
+.month-picker + .toolbar { flex: 0 1 560px; }
 .month-picker h2 { min-width: 132px; text-align: center; }
 .register-scroll { max-height: max(420px, 100vh - 290px); overflow: auto; }
 .register { width: 100%; border-spacing: 0; font-size: 0.75rem; text-align: center; }
@@ -44,10 +45,12 @@ progress::-moz-progress-bar { background: var(--success); }
 .day-cell:hover { outline: 2px solid var(--action); text-decoration: none; }
 
 @media (max-width: 640px) {
-  .guardian-row { grid-template-columns: minmax(0, 2fr) minmax(0, 3fr); }
-  .guardian-row:not(:has(.choice)) > .field:last-of-type { grid-column: auto; }
-  .guardian-row > .choice { grid-column: span 2; justify-self: end; margin-top: -4px; }
+  .guardian-row { display: flex; flex-direction: column; align-items: stretch; padding: 12px; border-radius: 12px; background: var(--screen-background); }
+  .guardian-row > .choice { align-self: end; margin-top: 0; }
+  .steps > li > .row { padding-left: 48px; }
+  .sticky-actions .button { min-width: 0; padding-inline: 12px; font-size: 0.875rem; }
   .register .student-name { max-width: 104px; }
+  .counts:has(+ .columns) { grid-template-columns: repeat(auto-fit, minmax(60px, 1fr)); }
   progress { width: 48px; }
 }
 @media print {

@@ -36,7 +36,7 @@
     {% endcall %}
     {% set sending_hours = "%s–%s" % (academy.send_window_start|clock_time, academy.send_window_end|clock_time) %}
     {% set first_text_description %}
-      {{ _("Sign in to the Kkachi app with the academy code %(code)s, open Compose and pick a guardian.", code=academy.code) }}
+      {{ _("Sign in to the Kkachi app with the academy code “%(code)s”, open Compose and pick a guardian.", code=academy.code) }}
       {% if academy.weekend_sending %}
         {{ _("Texts go out every day, %(hours)s.", hours=sending_hours) }}
       {% else %}

@@ -16,6 +16,8 @@
     <div class="stack">
       {% call forms.edit_form(form, current_path ~ "/password") %}
         <h2>{{ _("Reset password") }}</h2>
+        {# Tells a password manager whose password this is, so that it keeps the administrator's own. #}
+        <input value="{{ staff.auth_user.username }}" autocomplete="username" hidden>
         {{ forms.text_field(form, "password", _("New password"), type="password", autocomplete="new-password",
                             hint=_("At least 8 characters. The account is signed out on every device.")) }}
         <div class="row"><button class="button tinted">{{ _("Reset password") }}</button></div>

@@ -4,7 +4,7 @@
 {% block title %}{{ _("Staff accounts") }}{% endblock %}
 
 {% block content %}
-  {% set description = _("Staff sign in to the app with the academy code %(code)s and their own username.", code=admin.academy.code) %}
+  {% set description = _("Staff sign in to the app with the academy code “%(code)s” and their own username.", code=admin.academy.code) %}
   {% call ui.page_header(_("Staff accounts"), description) %}
     <a class="button primary" href="/admin/staff/new">{{ ui.icon("plus") }}{{ _("Issue account") }}</a>
   {% endcall %}

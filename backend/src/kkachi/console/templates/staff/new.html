@@ -9,7 +9,7 @@
   {% call forms.edit_form(form, class="card stack narrow") %}
     {{ forms.text_field(form, "display_name", _("Name"), hint=_("Colleagues see it on attendance marks and texts.")) }}
     {{ forms.text_field(form, "username", _("Username"), hint=_("Upper and lower case are the same. It cannot be changed later."),
-                        autocapitalize="none", spellcheck="false") }}
+                        autocomplete="off", autocapitalize="none", spellcheck="false") }}
     {{ forms.text_field(form, "password", _("Password"), type="password", autocomplete="new-password",
                         hint=_("At least 8 characters. Pass it on yourself: it is not shown again.")) }}
     {% include "staff/role_field.html" %}
