@@ -17,9 +17,10 @@ def read_lines(*lines, **options):
         ("이름|성명|학생|학생명|학생 이름|NAME|Student", ColumnRole.STUDENT_NAME),
         ("반|반명|반이름|학급|학급1|학급7|수업|Class", ColumnRole.CLASS_NAME),
         (
-            "학부모연락처|학부모전화번호|학부모HP|보호자연락처|보호자휴대폰|부모님연락처|Guardian phone|Parent phone",
+            "학부모연락처|학부모전화번호|학부모HP|보호자연락처|보호자휴대폰|부모님연락처",
             ColumnRole.GUARDIAN_PHONE,
         ),
+        ("Guardian phone|Parent phone", ColumnRole.GUARDIAN_PHONE),
         ("추가연락처", ColumnRole.EXTRA_PHONE),
         ("모|어머니|모 연락처|어머니연락처", ColumnRole.MOTHER_PHONE),
         ("부|아버지|부연락처|아버지 연락처", ColumnRole.FATHER_PHONE),

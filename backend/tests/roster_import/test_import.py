@@ -12,7 +12,6 @@ from kkachi.roster_import.service import (
     confirm_import,
     preview_import,
     read_table,
-    record_answers,
 )
 from kkachi.roster_import.stored_roster import load_roster
 from tests.support.roster_files import build_csv, describe_guardians
@@ -31,11 +30,12 @@ class RosterImporter:
         self.options = ImportOptions()
         self.table = read_table(build_csv(header, *lines), self.options)
         plan = preview_import(self.session, self.table, self.options, academy_id=self.academy.id)
-        record_answers(
-            self.options,
-            plan,
-            lambda question: next((choice for choice in question.choices if choice.action == action), None),
-        )
+        self.options.answer_by_row_number = {
+            question.entry.row_number: choice.key
+            for question in plan.open_questions
+            for choice in question.choices
+            if choice.action == action
+        }
         return preview_import(self.session, self.table, self.options, academy_id=self.academy.id)
 
     def confirm_plan(self, plan):
@@ -203,6 +203,12 @@ def test_import_sets_whether_a_student_is_active(importer, student, factory, was
     importer.import_rows(f"한서윤,수학 A,010-5550-1001,,{status}")
 
     assert importer.list_students()[0].active is expected
+
+
+def test_a_deactivated_student_leaves_every_class(importer, student):
+    importer.import_rows("한서윤,수학 A,010-5550-1001,,퇴원")
+
+    assert importer.list_students()[0].class_names == []
 
 
 def test_import_does_not_add_a_student_who_has_left(importer):

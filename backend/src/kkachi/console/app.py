@@ -5,6 +5,7 @@ from fastapi.staticfiles import StaticFiles
 
 from kkachi.console import sign_in
 from kkachi.console.error_pages import register_error_pages
+from kkachi.console.imports.router import router as import_router
 from kkachi.console.pages import (
     class_detail,
     classes,
@@ -35,6 +36,7 @@ admin_router.include_router(class_detail.router)
 admin_router.include_router(closures.router)
 admin_router.include_router(staff.router)
 admin_router.include_router(settings.router)
+admin_router.include_router(import_router)
 
 
 def create_console_app() -> FastAPI:

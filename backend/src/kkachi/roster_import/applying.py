@@ -1,4 +1,4 @@
-"""Writes a confirmed plan, with one statement per table however many students it has."""
+"""Writes a confirmed plan, with batched statements instead of one object per student."""
 
 from datetime import date
 from uuid import UUID, uuid4
@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import RosterEvent
+from kkachi.roster.enrollments import end_enrollments, start_enrollments
 from kkachi.roster.models import AcademyClass, Enrollment, Guardian, Student
 from kkachi.roster_import.entries import GuardianEntry
 from kkachi.roster_import.planning import ImportPlan
@@ -24,15 +25,12 @@ def apply_plan(
     class_id_by_name = roster.class_id_by_name | new_class_id_by_name
     student_rows: list[ColumnValues] = []
     guardian_rows: list[ColumnValues] = []
-    enrollment_rows: list[ColumnValues] = []
+    enrollments: list[tuple[UUID, UUID]] = []
 
     def add_details(
         student_id: UUID, class_names: list[str], guardians: list[GuardianEntry], *, first_index: int
     ) -> None:
-        enrollment_rows.extend(
-            {"student_id": student_id, "class_id": class_id_by_name[name], "start_date": today}
-            for name in class_names
-        )
+        enrollments.extend((student_id, class_id_by_name[name]) for name in class_names)
         guardian_rows.extend(
             {"student_id": student_id, "name": guardian.name, "phone": guardian.phone, "index": index}
             for index, guardian in enumerate(guardians, start=first_index)
@@ -66,10 +64,12 @@ def apply_plan(
         (insert(AcademyClass), class_rows),
         (insert(Student), student_rows),
         (insert(Guardian), guardian_rows),
-        (insert(Enrollment), enrollment_rows),
         (update(Student), student_updates),
         (update(Guardian), guardian_updates),
     ):
         if rows:
             session.execute(statement, rows)
+    start_enrollments(session, enrollments, today=today)
+    deactivated_ids = [change.student.id for change in plan.changes if change.new_active is False]
+    end_enrollments(session, Enrollment.student_id.in_(deactivated_ids), today=today)
     publish_after_commit(session, academy_id, RosterEvent())

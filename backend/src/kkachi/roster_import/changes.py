@@ -62,13 +62,13 @@ def build_change(entry: StudentEntry, student: StoredStudent, *, replace_numbers
             update = GuardianUpdate(stored, choose_guardian_name(guardian, stored), guardian.phone)
             if (update.name, update.phone) != (stored.name, stored.phone):
                 guardian_updates.append(update)
+    new_class_names = [name for name in entry.class_names if build_name_key(name) not in student.class_keys]
     return StudentChange(
         entry,
         student,
         new_active,
-        added_class_names=[
-            name for name in entry.class_names if build_name_key(name) not in student.class_keys
-        ],
+        # An inactive student is in no class.
+        added_class_names=new_class_names if student.active or new_active else [],
         added_guardians=[guardian for guardian in new_guardians if guardian.phone not in stored_by_phone],
         guardian_updates=guardian_updates,
     )

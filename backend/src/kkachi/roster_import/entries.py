@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cached_property
 
 from kkachi.roster_import.phone_cells import GUARDIAN
 from kkachi.roster_import.problems import RowProblem, RowReport
@@ -32,11 +33,11 @@ class StudentEntry:
     def row_number(self) -> int:
         return self.row_numbers[0]
 
-    @property
+    @cached_property
     def phones(self) -> set[str]:
         return {guardian.phone for guardian in self.guardians}
 
-    @property
+    @cached_property
     def class_keys(self) -> set[str]:
         return set(map(build_name_key, self.class_names))
 

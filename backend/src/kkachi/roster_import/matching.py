@@ -91,8 +91,7 @@ def match_by_phone(entry: StudentEntry, candidates: list[StoredStudent]) -> Choi
 
 
 def match_by_name(entry: StudentEntry, namesakes: list[StoredStudent]) -> Choice | Question:
-    class_keys = entry.class_keys
-    classmates = [student for student in namesakes if student.class_keys & class_keys]
+    classmates = [student for student in namesakes if student.class_keys & entry.class_keys]
     candidates = classmates or [student for student in namesakes if not differs_clearly(entry, student)]
     if not candidates:
         return Choice(Action.ADD)

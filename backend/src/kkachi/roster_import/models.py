@@ -24,3 +24,7 @@ class RosterUpload(Base):
     # An `ImportSummary`. None until the import is confirmed.
     summary: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime]
+
+    @property
+    def is_confirmed(self) -> bool:
+        return self.summary is not None

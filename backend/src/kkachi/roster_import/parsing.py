@@ -30,9 +30,7 @@ from kkachi.roster_import.phone_cells import (
 )
 from kkachi.roster_import.problems import FileProblem, RosterFileError, RowProblem, RowReport
 from kkachi.roster_import.reading import Row
-from kkachi.text import find_unsupported_characters
-
-MAX_NAME_LENGTH = 40
+from kkachi.validation import InvalidValueError, ValueErrorCode, normalize_name, validate_name
 
 ACTIVE_BY_STATUS: dict[str, bool | None] = {
     "": None,
@@ -75,7 +73,7 @@ class RowParser:
         return [row.get_cell(index) for index in self.indexes_by_role[role]]
 
     def get_text(self, row: Row, role: ColumnRole) -> str:
-        return collapse_spaces("".join(self.get_cells(row, role)))
+        return normalize_name("".join(self.get_cells(row, role)))
 
     def add_report(self, row: Row, problem: RowProblem, value: str = "") -> None:
         self.reports.append(
@@ -126,10 +124,10 @@ class RowParser:
             return RowProblem.DAMAGED_NAME, name
         if not extract_label(name) or contains_mobile_number(name) or is_footer(name, row):
             return RowProblem.NOT_A_STUDENT, name
-        if len(name) > MAX_NAME_LENGTH:
+        if error := find_name_error(name):
+            if error.code == ValueErrorCode.UNSUPPORTED_CHARACTERS:
+                return RowProblem.UNSUPPORTED_CHARACTERS, str(error.parameters["characters"])
             return RowProblem.NAME_TOO_LONG, name
-        if characters := find_unsupported_characters(name):
-            return RowProblem.UNSUPPORTED_CHARACTERS, " ".join(characters)
         if extract_label(status) not in ACTIVE_BY_STATUS:
             return RowProblem.UNKNOWN_STATUS, status
         return None
@@ -138,10 +136,10 @@ class RowParser:
         class_names = []
         for cell in self.get_cells(row, ColumnRole.CLASS_NAME):
             is_known = build_name_key(cell) in self.known_class_keys
-            for name in map(collapse_spaces, [cell] if is_known else CLASS_SEPARATOR_PATTERN.split(cell)):
+            for name in map(normalize_name, [cell] if is_known else CLASS_SEPARATOR_PATTERN.split(cell)):
                 if not extract_label(name):
                     continue
-                if is_valid_name(name):
+                if find_name_error(name) is None:
                     class_names.append(name)
                 else:
                     self.add_report(row, RowProblem.INVALID_CLASS_NAME, name)
@@ -154,7 +152,7 @@ class RowParser:
             for cell in self.get_cells(row, role):
                 # The nth guardian name column names the first number of the nth guardian number column.
                 personal_name = next(personal_names, "") if role == ColumnRole.GUARDIAN_PHONE else ""
-                guardians += self.parse_guardian_cell(row, cell, default_name, collapse_spaces(personal_name))
+                guardians += self.parse_guardian_cell(row, cell, default_name, normalize_name(personal_name))
         guardians = merge_guardians(guardians)
 
         # A young student's own column often holds a parent's number, so this is a warning only.
@@ -179,7 +177,7 @@ class RowParser:
                 continue
             guardian = GuardianEntry(result.phone, result.guardian_name or default_name)
             if index == 0 and extract_label(personal_name):
-                if is_valid_name(personal_name):
+                if find_name_error(personal_name) is None:
                     guardian = GuardianEntry(result.phone, personal_name, has_personal_name=True)
                 else:
                     self.add_report(row, RowProblem.INVALID_GUARDIAN_NAME, personal_name)
@@ -187,13 +185,13 @@ class RowParser:
         return guardians
 
 
-def collapse_spaces(text: str) -> str:
-    return " ".join(text.split())
-
-
 def is_footer(name: str, row: Row) -> bool:
     return FOOTER_PATTERN.search(name) is not None and not any(map(contains_mobile_number, row.cells))
 
 
-def is_valid_name(name: str) -> bool:
-    return len(name) <= MAX_NAME_LENGTH and not find_unsupported_characters(name)
+def find_name_error(name: str) -> InvalidValueError | None:
+    try:
+        validate_name(name)
+    except InvalidValueError as error:
+        return error
+    return None

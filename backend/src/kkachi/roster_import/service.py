@@ -1,17 +1,15 @@
 """Previews and confirms an import, for the console and the command alike."""
 
-from collections.abc import Callable
 from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from kkachi.academies.locking import lock_academy
 from kkachi.academies.models import Academy
 from kkachi.roster_import.applying import apply_plan
 from kkachi.roster_import.columns import ColumnRole, Table, build_table
-from kkachi.roster_import.matching import Choice, Question
 from kkachi.roster_import.planning import ImportPlan, ImportSummary, build_plan
 from kkachi.roster_import.reading import read_sheet
 from kkachi.roster_import.stored_roster import load_roster
@@ -39,19 +37,17 @@ def preview_import(session: Session, table: Table, options: ImportOptions, *, ac
     return build_plan(table, load_roster(session, academy_id=academy_id), options.answer_by_row_number)
 
 
-def record_answers(
-    options: ImportOptions, plan: ImportPlan, choose: Callable[[Question], Choice | None]
-) -> None:
+def accept_proposals(options: ImportOptions, plan: ImportPlan) -> None:
     for question in plan.open_questions:
-        if choice := choose(question):
-            options.answer_by_row_number[question.entry.row_number] = choice.key
+        if question.proposal:
+            options.answer_by_row_number[question.entry.row_number] = question.proposal.key
 
 
 def confirm_import(
     session: Session, table: Table, options: ImportOptions, *, academy: Academy, digest: str, now: datetime
 ) -> ImportSummary:
     """Apply the plan only if it still has the previewed `digest`. The caller commits."""
-    session.execute(select(Academy.id).where(Academy.id == academy.id).with_for_update(key_share=True))
+    lock_academy(session, academy.id)
     roster = load_roster(session, academy_id=academy.id)
     plan = build_plan(table, roster, options.answer_by_row_number)
     if plan.open_questions or plan.compute_digest() != digest:

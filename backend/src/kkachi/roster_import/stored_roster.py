@@ -2,11 +2,13 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from kkachi.roster.enrollments import IS_ENROLLMENT_OPEN
 from kkachi.roster.models import AcademyClass, Enrollment, Guardian, Student
 from kkachi.roster.service import list_classes
 from kkachi.roster_import.entries import build_name_key
@@ -28,11 +30,11 @@ class StoredStudent:
     class_names: list[str]
     guardians: list[StoredGuardian]
 
-    @property
+    @cached_property
     def phones(self) -> set[str]:
         return {guardian.phone for guardian in self.guardians}
 
-    @property
+    @cached_property
     def class_keys(self) -> set[str]:
         return set(map(build_name_key, self.class_names))
 
@@ -58,7 +60,7 @@ def load_roster(session: Session, *, academy_id: UUID) -> StoredRoster:
     for student_id, class_name in session.execute(
         select(Enrollment.student_id, AcademyClass.name)
         .join(AcademyClass)
-        .where(AcademyClass.academy_id == academy_id, AcademyClass.active, Enrollment.end_date.is_(None))
+        .where(AcademyClass.academy_id == academy_id, AcademyClass.active, IS_ENROLLMENT_OPEN)
         .order_by(AcademyClass.name)
     ):
         class_names_by_student_id[student_id].append(class_name)

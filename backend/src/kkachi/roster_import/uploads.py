@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
 from kkachi.errors import ErrorCode, NotFoundError
+from kkachi.roster_import.columns import Table
 from kkachi.roster_import.models import RosterUpload
 from kkachi.roster_import.problems import FileProblem, RosterFileError
 from kkachi.roster_import.service import ImportOptions, confirm_import, read_table
@@ -20,8 +21,8 @@ def create_upload(
 ) -> RosterUpload:
     """Raise `RosterFileError`, and store nothing, if `file_data` cannot be read."""
     options = ImportOptions()
-    sheet = read_table(file_data, options).sheet
-    if not sheet.rows:
+    table = read_table(file_data, options)
+    if not table.data_rows and len(table.sheet.all_sheet_names) <= 1:
         raise RosterFileError(FileProblem.EMPTY)
     upload = RosterUpload(academy_id=academy_id, file_name=file_name, file_data=file_data, created_at=now)
     upload.options = options.model_dump(mode="json")
@@ -30,15 +31,16 @@ def create_upload(
     return upload
 
 
-def get_upload(
-    session: Session, *, academy_id: UUID, upload_id: UUID, now: datetime, lock: bool = False
-) -> RosterUpload:
-    query = select(RosterUpload).where(
-        RosterUpload.id == upload_id,
-        RosterUpload.academy_id == academy_id,
-        RosterUpload.created_at > now - UPLOAD_LIFETIME,
+def lock_upload(session: Session, *, academy_id: UUID, upload_id: UUID, now: datetime) -> RosterUpload:
+    upload = session.scalar(
+        select(RosterUpload)
+        .where(
+            RosterUpload.id == upload_id,
+            RosterUpload.academy_id == academy_id,
+            RosterUpload.created_at > now - UPLOAD_LIFETIME,
+        )
+        .with_for_update()
     )
-    upload = session.scalar(query.with_for_update() if lock else query)
     if upload is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"No roster upload has upload_id={upload_id}")
     return upload
@@ -53,18 +55,21 @@ def save_options(session: Session, upload: RosterUpload, options: ImportOptions)
     session.commit()
 
 
+def read_upload(upload: RosterUpload) -> Table:
+    return read_table(upload.file_data, get_options(upload))
+
+
 def confirm_upload(
-    session: Session, *, academy: Academy, upload_id: UUID, digest: str, now: datetime
+    session: Session, upload: RosterUpload, *, academy: Academy, digest: str, now: datetime
 ) -> None:
-    """A second confirmation waits for the first one's lock, and then does nothing."""
-    upload = get_upload(session, academy_id=academy.id, upload_id=upload_id, now=now, lock=True)
-    if upload.summary is None:
-        options = get_options(upload)
-        table = read_table(upload.file_data, options)
-        summary = confirm_import(session, table, options, academy=academy, digest=digest, now=now)
-        upload.summary = summary.model_dump()
-        upload.file_data = b""
-        upload.options = {}
+    """`upload` must be locked. Confirming it a second time does nothing."""
+    if upload.is_confirmed:
+        return
+    table = read_upload(upload)
+    summary = confirm_import(session, table, get_options(upload), academy=academy, digest=digest, now=now)
+    upload.summary = summary.model_dump()
+    upload.file_data = b""
+    upload.options = {}
     session.commit()
 
 
