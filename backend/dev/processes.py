@@ -3,19 +3,18 @@
 import socket
 import subprocess
 import sys
-import time
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
 
 from dev.settings import build_environment
+from dev.waiting import wait_until
 from kkachi.config import Settings
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
 LOOPBACK_HOST = "127.0.0.1"
 START_TIMEOUT_SECONDS = 60
 STOP_TIMEOUT_SECONDS = 10
-POLL_INTERVAL_SECONDS = 0.05
 
 Process = subprocess.Popen[bytes]
 
@@ -32,13 +31,11 @@ def is_port_open(port: int) -> bool:
 
 
 def wait_for_port(port: int, process: Process) -> None:
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while not is_port_open(port):
-        if process.poll() is not None:
-            raise ChildProcessError(f"{process.args!r} exited with code {process.returncode}")
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"Nothing listens on port={port} after {START_TIMEOUT_SECONDS} s")
-        time.sleep(POLL_INTERVAL_SECONDS)
+    wait_until(
+        lambda: is_port_open(port) or process.poll() is not None, timeout_seconds=START_TIMEOUT_SECONDS
+    )
+    if process.returncode is not None:
+        raise ChildProcessError(f"{process.args!r} exited with code {process.returncode}")
 
 
 @contextmanager

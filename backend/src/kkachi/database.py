@@ -2,11 +2,11 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy import DateTime, Engine, Enum, Executable, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -41,3 +41,10 @@ def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def fetch_dicts(session: Session, query: Executable) -> list[Any]:
+    """Return the rows as dicts, which Pydantic validates several times as fast as `Row` objects."""
+    result = session.connection().execute(query)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

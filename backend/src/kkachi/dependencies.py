@@ -26,7 +26,9 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         try:
             yield session
         finally:
-            await run_in_threadpool(session.close)
+            # Closing rolls back an open transaction, which blocks. After a commit there is none.
+            if session.in_transaction():
+                await run_in_threadpool(session.close)
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:

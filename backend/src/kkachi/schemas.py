@@ -29,4 +29,5 @@ class RequestModel(ApiModel):
 
 
 class ResponseModel(ApiModel):
-    model_config = ConfigDict(from_attributes=True)
+    # Responses are built from Python names. Trying the alias first costs a failed lookup for each field.
+    model_config = ConfigDict(from_attributes=True, validate_by_alias=False)

@@ -10,7 +10,9 @@ from tests.support.rule_cases import parametrize_cases
 
 def build_addressee(fields):
     student_ids = [uuid5(NAMESPACE_OID, name) for name in fields["studentNames"]]
-    return Addressee.model_validate({**fields, "studentIds": student_ids, "guardianIds": student_ids})
+    return Addressee.model_validate(
+        {**fields, "studentIds": student_ids, "guardianIds": student_ids}, by_alias=True
+    )
 
 
 phones = st.sampled_from(["+821055500001", "+821055500002", "+821055500003"])

@@ -51,6 +51,8 @@ def write_status(
     is_correction: bool = False,
 ) -> list[AttendanceRecordResponse]:
     """Set `status` where the (student id, stored status) pair is in `replaceable`. The caller commits."""
+    # `version` orders changes. Fractions of a second would only add 10% to the compressed day list.
+    now = now.replace(microsecond=0)
     rows = session.execute(
         WRITE_STATUS_STATEMENT,
         {

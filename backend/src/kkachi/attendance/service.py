@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import func
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
@@ -15,11 +15,11 @@ from kkachi.attendance.schemas import (
     BulkAttendanceResponse,
     BulkAttendanceUpdate,
     DayAttendanceResponse,
-    StudentAttendanceResponse,
 )
 from kkachi.auth.models import StaffAccount
+from kkachi.database import fetch_dicts
 from kkachi.errors import ErrorCode, NotFoundError
-from kkachi.roster.models import Enrollment, Student
+from kkachi.roster.models import Student
 from kkachi.roster.service import list_classes, select_class_ids
 from kkachi.roster.sessions import list_held_sessions
 
@@ -31,25 +31,21 @@ def get_day_attendance(
     day = day or today
     rules.validate_attendance_date(day, today=today)
     class_sessions = list_held_sessions(session, academy_id=academy.id, day=day)
+    enrolled = select_class_ids(academy_id=academy.id, day=day)
     query = (
         select_student_states(academy_id=academy.id, day=day)
-        .add_columns(Student.name, select_class_ids(day).label("class_ids"))
+        .outerjoin(enrolled, enrolled.c.student_id == Student.id)
+        .add_columns(Student.name, func.coalesce(enrolled.c.class_ids, []).label("class_ids"))
         .where(Student.active)
         .order_by(Student.name, Student.id)
     )
     if scope is AttendanceScope.TODAY:
-        query = query.where(
-            exists().where(
-                Enrollment.student_id == Student.id,
-                Enrollment.includes_date(day),
-                Enrollment.class_id.in_([class_session.class_id for class_session in class_sessions]),
-            )
-        )
+        query = query.where(enrolled.c.class_ids.overlap([item.class_id for item in class_sessions]))
     return DayAttendanceResponse(
         date=day,
         classes=list_classes(session, academy_id=academy.id),
         sessions=class_sessions,
-        students=[StudentAttendanceResponse.model_validate(row) for row in session.execute(query)],
+        students=fetch_dicts(session, query),
     )
 
 

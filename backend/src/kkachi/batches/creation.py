@@ -6,7 +6,8 @@ from datetime import datetime
 from uuid import UUID
 
 from celery import Celery
-from sqlalchemy import func, insert, select
+from pydantic_core import to_json
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
@@ -22,6 +23,15 @@ from kkachi.errors import ConflictError, ErrorCode
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import BatchEvent
 from kkachi.media.service import mark_images_attached, validate_image_keys
+
+# Passing the rows as one JSON parameter is several times as fast as binding each row's values.
+INSERT_RECIPIENTS_STATEMENT = text("""
+    INSERT INTO recipients (id, batch_id, status, updated_at, next_attempt_at,
+        index, phone, name, source, guardian_ids, student_ids, student_names, rendered_body)
+    SELECT gen_random_uuid(), :batch_id, 'scheduled', :now, :next_attempt_at,
+        index, phone, name, source, guardian_ids, student_ids, student_names, rendered_body
+    FROM json_populate_recordset(CAST(NULL AS recipients), :rows)
+""")
 
 
 @dataclass(frozen=True)
@@ -140,17 +150,21 @@ def build_key_reused_error(batch: MessageBatch) -> ConflictError:
 def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now: datetime) -> None:
     rows = [
         {
-            **addressee.model_dump(by_alias=False),
-            "batch_id": batch_id,
+            **vars(addressee),
             "index": index,
             "rendered_body": render_body(plan.message.body, addressee.student_names),
-            "status": RecipientStatus.SCHEDULED,
-            "updated_at": now,
-            "next_attempt_at": now if plan.is_immediate else None,
         }
         for index, addressee in enumerate(plan.addressees)
     ]
-    session.execute(insert(Recipient).execution_options(render_nulls=True), rows)
+    session.execute(
+        INSERT_RECIPIENTS_STATEMENT,
+        {
+            "rows": to_json(rows).decode(),
+            "batch_id": batch_id,
+            "now": now,
+            "next_attempt_at": now if plan.is_immediate else None,
+        },
+    )
 
 
 def find_duplicate_phones(session: Session, *, academy: Academy, plan: BatchPlan) -> list[str]:

@@ -10,6 +10,7 @@ from kkachi.academies.models import Academy
 from kkachi.auth.models import StaffAccount
 from kkachi.batches.models import MessageBatch, Recipient, RecipientStatus
 from kkachi.batches.schemas import BatchResponse, RecipientPageResponse, RecipientResponse, StatusCounts
+from kkachi.database import fetch_dicts
 from kkachi.errors import ErrorCode, NotFoundError
 
 RECIPIENT_PAGE_SIZE = 200
@@ -80,8 +81,8 @@ def list_day_recipients(
 
 
 def read_batches(session: Session, condition: ColumnElement[bool]) -> list[BatchResponse]:
-    rows = session.execute(BATCH_QUERY.where(condition)).mappings()
-    return [BatchResponse.model_validate({**row, "counts": StatusCounts.model_validate(row)}) for row in rows]
+    rows = fetch_dicts(session, BATCH_QUERY.where(condition))
+    return [BatchResponse(**row, counts=StatusCounts(**row)) for row in rows]
 
 
 def is_scheduled_between(academy: Academy, start: datetime, end: datetime) -> ColumnElement[bool]:

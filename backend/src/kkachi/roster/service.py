@@ -4,43 +4,50 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, func, select
+from sqlalchemy import Subquery, Uuid, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from kkachi.database import fetch_dicts
 from kkachi.roster.models import AcademyClass, Enrollment, Guardian, Student
-from kkachi.roster.schemas import ClassResponse, GuardianResponse, StudentResponse
+from kkachi.roster.schemas import ClassResponse, StudentResponse
 
 
-def select_class_ids(day: date) -> ColumnElement[list[UUID]]:
-    """Return a column with the ids of the classes that the outer query's student is in on `day`."""
-    class_ids = select(Enrollment.class_id).where(
-        Enrollment.student_id == Student.id, Enrollment.includes_date(day)
+def select_class_ids(*, academy_id: UUID, day: date) -> Subquery:
+    """Select `student_id` and `class_ids` for each of the academy's students who is in a class on `day`."""
+    return (
+        select(
+            Enrollment.student_id, func.array_agg(Enrollment.class_id, type_=ARRAY(Uuid)).label("class_ids")
+        )
+        .join(AcademyClass)
+        .where(AcademyClass.academy_id == academy_id, Enrollment.includes_date(day))
+        .group_by(Enrollment.student_id)
+        .subquery()
     )
-    return func.array(class_ids.correlate(Student).scalar_subquery(), type_=ARRAY(Uuid))
 
 
 def list_students(session: Session, *, academy_id: UUID, today: date) -> list[StudentResponse]:
     is_listed = (Student.academy_id == academy_id) & Student.active
-    guardian_rows = session.execute(
+    guardian_query = (
         select(Guardian.student_id, Guardian.id, Guardian.name, Guardian.phone)
         .join(Student)
         .where(is_listed)
         .order_by(Guardian.index)
     )
     guardians_by_student_id = defaultdict(list)
-    for student_id, guardian_id, name, phone in guardian_rows:
-        guardians_by_student_id[student_id].append(GuardianResponse(id=guardian_id, name=name, phone=phone))
+    for guardian in fetch_dicts(session, guardian_query):
+        guardians_by_student_id[guardian["student_id"]].append(guardian)
 
-    student_rows = session.execute(
-        select(Student.id, Student.name, select_class_ids(today))
+    enrolled = select_class_ids(academy_id=academy_id, day=today)
+    student_query = (
+        select(Student.id, Student.name, func.coalesce(enrolled.c.class_ids, []).label("class_ids"))
+        .outerjoin(enrolled, enrolled.c.student_id == Student.id)
         .where(is_listed)
         .order_by(Student.name, Student.id)
     )
     return [
-        StudentResponse(
-            id=student_id, name=name, class_ids=class_ids, guardians=guardians_by_student_id[student_id]
-        )
-        for student_id, name, class_ids in student_rows
+        StudentResponse(**student, guardians=guardians_by_student_id[student["id"]])
+        for student in fetch_dicts(session, student_query)
     ]
 
 
