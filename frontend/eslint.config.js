@@ -27,8 +27,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixture callback is named `use`, which this rule reads as the React hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not the React hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -36,6 +36,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: spacing.xxl },
   heading: { gap: spacing.sm },
 });
