@@ -1,7 +1,9 @@
+import socket
 from datetime import timedelta
 
 import pytest
 
+from dev.processes import LOOPBACK_HOST
 from kkachi.clock import get_current_time
 from kkachi.delivery.rules import get_retry_delay
 from tests.delivery.gateway import DISCONNECT, HANG
@@ -132,6 +134,18 @@ def test_5xx_for_one_number_fails_only_that_recipient(
     assert gateway.count_texts_by_phone() == {PHONES[0]: 1, PHONES[2]: 1}
     assert load_outcomes(session, batch) == ["sent", expected_reason, "sent"]
     assert load_recipients(session, batch)[1].gateway_detail == f"{command}: {reply}"
+
+
+def test_gateway_that_never_greets_times_out_and_is_retried(
+    session, batch, set_gateway_settings, run_delivery
+):
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        set_gateway_settings(port=listener.getsockname()[1], timeout_seconds=0.2)
+
+        run_delivery()
+
+    retry_time = get_current_time() + timedelta(seconds=2)
+    assert [recipient.next_attempt_at for recipient in load_recipients(session, batch)] == [retry_time] * 3
 
 
 def test_hang_before_data_times_out_and_is_retried(

@@ -94,6 +94,21 @@ def test_pause_starts_a_new_retry_period(session, factory, gateway, run_delivery
 
 
 @pytest.mark.usefixtures("daytime_academy")
+def test_gateway_outage_outside_the_window_fails_no_text(session, factory, gateway, run_delivery, set_time):
+    batch = factory.create_batch()
+    gateway.stop()
+    for timestamp in [EVENING, NIGHT]:
+        set_time(timestamp)
+        run_delivery()
+    gateway.start()
+
+    set_time(NEXT_WINDOW_START)
+    run_delivery()
+
+    assert load_outcomes(session, batch) == ["sent"]
+
+
+@pytest.mark.usefixtures("daytime_academy")
 def test_paused_batch_does_not_delay_another_academy(
     session, factory, gateway, run_dispatcher, run_delivery, set_time
 ):

@@ -70,13 +70,13 @@ def start_interrupted_batch(factory, gateway, start_celery):
         batch = factory.create_batch(recipients=[{}] * 100, scheduled_at=scheduled_at)
         worker = start_celery("worker", timestamp=timestamp)
         start_celery("beat")
-        wait_for(lambda: gateway.hanging_count == CONNECTION_COUNT)
+        wait_for_condition(lambda: gateway.hanging_count == CONNECTION_COUNT)
         return batch, worker
 
     return start_interrupted_batch
 
 
-def wait_for(predicate):
+def wait_for_condition(predicate):
     wait_until(predicate, timeout_seconds=TIMEOUT_SECONDS)
 
 
@@ -86,7 +86,7 @@ def kill_process(process):
 
 
 def wait_until_done(session, batch):
-    wait_for(lambda: load_state(session, batch) == "done")
+    wait_for_condition(lambda: load_state(session, batch) == "done")
 
 
 def assert_one_text_each(session, gateway, batch):
@@ -99,7 +99,7 @@ def test_two_workers_send_a_batch_of_1000_exactly_once(session, factory, gateway
     batch = factory.create_batch(recipients=[{}] * 1000)
     for command in ["worker", "worker", "beat"]:
         start_celery(command)
-    wait_for(lambda: gateway.hanging_count == 2 * CONNECTION_COUNT)
+    wait_for_condition(lambda: gateway.hanging_count == 2 * CONNECTION_COUNT)
 
     gateway.restore_service()
     wait_until_done(session, batch)
@@ -167,7 +167,7 @@ def test_restarting_redis_mid_batch_loses_and_repeats_nothing(
     redis_server.stop()
     gateway.restore_service()
     # Each running sender sends its 20 texts, and cannot enqueue the next one.
-    wait_for(lambda: len(gateway.texts) >= 20 * CONNECTION_COUNT)
+    wait_for_condition(lambda: len(gateway.texts) >= 20 * CONNECTION_COUNT)
     redis_server.start()
     wait_until_done(session, batch)
 
@@ -199,7 +199,9 @@ def test_worker_sends_when_the_gateway_comes_back(session, factory, gateway, sta
     batch = factory.create_batch(recipients=[{}] * 50)
     start_celery("worker")
     start_celery("beat")
-    wait_for(lambda: all(recipient.failed_attempt_count for recipient in load_recipients(session, batch)))
+    wait_for_condition(
+        lambda: all(recipient.failed_attempt_count for recipient in load_recipients(session, batch))
+    )
 
     gateway.start()
     wait_until_done(session, batch)
@@ -219,7 +221,7 @@ def test_worker_that_returns_at_night_sends_nothing_until_the_window_opens(
     evening_count = len(gateway.texts)
 
     worker = start_celery("worker", timestamp="2026-03-05T02:00:00+09:00")
-    wait_for(
+    wait_for_condition(
         lambda: (
             {row.next_attempt_at for row in load_recipients(session, half_sent_batch)} == {None, window_start}
         )
@@ -245,7 +247,7 @@ def test_beat_runs_maintenance_when_it_starts(session, factory, start_celery):
 
     start_celery("worker")
     start_celery("beat")
-    wait_for(lambda: count_rows(LoginSession) == 0)
+    wait_for_condition(lambda: count_rows(LoginSession) == 0)
 
     assert count_rows(MediaImage) == 0
     assert count_rows(ClassSession) > 0

@@ -26,11 +26,14 @@ DUE_RECIPIENTS_QUERY = (
 NEXT_DUE_RECIPIENT_QUERY = DUE_RECIPIENTS_QUERY.limit(literal_column("1"))
 UPDATE_RECIPIENT = update(Recipient).where(Recipient.id == bindparam("recipient_id"))
 MARK_SUBMITTED = UPDATE_RECIPIENT.values(
-    provider_message_id=bindparam("message_id"), submitted_at=bindparam("now"), next_attempt_at=None
+    provider_message_id=bindparam("message_id"),
+    submitted_at=bindparam("now"),
+    next_attempt_at=None,
+    gateway_detail=None,
 )
 MARK_ACCEPTED = UPDATE_RECIPIENT.values(accepted_at=bindparam("now"))
 MARK_ACCEPTED_AND_SENT = MARK_ACCEPTED.where(Recipient.reported_at.is_(None)).values(
-    status=RecipientStatus.SENT, fail_reason=None, gateway_detail=None, updated_at=bindparam("now")
+    status=RecipientStatus.SENT, fail_reason=None, updated_at=bindparam("now")
 )
 
 

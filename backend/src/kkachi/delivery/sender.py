@@ -156,6 +156,9 @@ def record_connection_failure(session: Session, error: GatewayUnavailableError) 
     now = get_current_time()
     recipients = queue.lock_due_recipients(session, limit=TEXTS_PER_SENDER, now=now)
     for recipient in recipients:
-        queue.schedule_retry(recipient, detail=str(error), now=now)
+        if resume_time := find_resume_time(recipient.batch.academy, now=now):
+            queue.pause_batch(session, batch_id=recipient.batch_id, resume_time=resume_time)
+        else:
+            queue.schedule_retry(recipient, detail=str(error), now=now)
     session.commit()
     return recipients
