@@ -7,8 +7,9 @@ from sqlalchemy import select
 
 from kkachi.clock import get_current_time
 from kkachi.roster.models import Guardian, Student
+from kkachi.roster_import.limits import MAX_FILE_BYTES
 from kkachi.roster_import.models import RosterUpload
-from kkachi.roster_import.reading import MAX_FILE_BYTES, OLE_SIGNATURE, read_sheet
+from kkachi.roster_import.reading import OLE_SIGNATURE, read_sheet
 from kkachi.roster_import.uploads import UPLOAD_LIFETIME, create_upload, delete_expired_uploads
 from tests.support.roster_files import build_csv, build_workbook
 

@@ -9,9 +9,10 @@ from itertools import islice
 
 from openpyxl.utils import get_column_letter
 
+from kkachi.roster_import.limits import MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT
 from kkachi.roster_import.phone_cells import contains_mobile_number
 from kkachi.roster_import.problems import FileProblem, RosterFileError
-from kkachi.roster_import.reading import MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, Row, Sheet
+from kkachi.roster_import.reading import Row, Sheet
 
 NO_HEADER_ROW_NUMBER = 0
 SAMPLE_COUNT = 3
@@ -134,6 +135,14 @@ def count_known_headers(row: Row) -> int:
     if not any(ROLE_BY_HEADER.get(header) == ColumnRole.STUDENT_NAME for header in headers):
         return 0
     return sum(header in ROLE_BY_HEADER or header in PHONE_WORDS for header in headers)
+
+
+def resembles_roster(rows: list[Row]) -> bool:
+    """False for a cover or instruction sheet."""
+    return any(
+        count_known_headers(row) or any(map(contains_mobile_number, row.cells))
+        for row in rows[:MAX_LEADING_ROW_COUNT]
+    )
 
 
 def find_header_row_number(rows: list[Row]) -> int:

@@ -10,9 +10,9 @@ from kkachi.clock import get_current_time
 from kkachi.command_context import AcademyCode, exit_with_error, open_command_session
 from kkachi.roster_import import service
 from kkachi.roster_import.columns import ColumnRole
+from kkachi.roster_import.limits import MAX_FILE_BYTES
 from kkachi.roster_import.printing import format_columns, format_plan, format_summary
 from kkachi.roster_import.problems import FileProblem, RosterFileError
-from kkachi.roster_import.reading import MAX_FILE_BYTES
 
 COLUMN_HELP = f"Use --column LETTER=ROLE, where ROLE is one of: {', '.join(ColumnRole)}."
 PROBLEMS_SOLVED_BY_COLUMN_OPTION = {FileProblem.COLUMN_UNDECIDED, FileProblem.NAME_COLUMN_COUNT}

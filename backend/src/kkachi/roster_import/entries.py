@@ -68,6 +68,8 @@ def merge_class_names(class_names: list[str]) -> list[str]:
 
 def merge_entries(entries: list[StudentEntry], reports: list[RowReport]) -> StudentEntry:
     """Merge entries of one student, who has left only if every entry says so."""
+    if len(entries) == 1:
+        return entries[0]
     enrolled_entries = [entry for entry in entries if entry.active is not False]
     if enrolled_entries:
         reports.extend(

@@ -3,6 +3,7 @@
 import re
 from collections import Counter
 from collections.abc import Collection
+from functools import cache, partial
 
 from kkachi.phone import format_phone
 from kkachi.roster_import.columns import (
@@ -64,10 +65,11 @@ def parse_table(
 class RowParser:
     def __init__(self, table: Table, known_class_keys: Collection[str]) -> None:
         self.table = table
-        self.known_class_keys = known_class_keys
         self.indexes_by_role = {role: table.list_indexes(role) for role in ColumnRole}
         [(self.usual_cell_count, _)] = Counter(len(row.cells) for row in table.data_rows).most_common(1)
         self.reports: list[RowReport] = []
+        # Class cells repeat throughout a file.
+        self.split_class_cell = cache(partial(split_class_cell, known_class_keys=known_class_keys))
 
     def get_cells(self, row: Row, role: ColumnRole) -> list[str]:
         return [row.get_cell(index) for index in self.indexes_by_role[role]]
@@ -96,7 +98,7 @@ class RowParser:
 
     def is_repeated_header(self, row: Row) -> bool:
         """A printed list repeats its header. Under another header the columns mean something else."""
-        if count_known_headers(row) < 2 or any(map(contains_mobile_number, row.cells)):
+        if any(map(contains_mobile_number, row.cells)) or count_known_headers(row) < 2:
             return False
         if any(
             normalize_header(row.get_cell(column.index)) != normalize_header(column.header)
@@ -135,14 +137,10 @@ class RowParser:
     def parse_class_names(self, row: Row) -> list[str]:
         class_names = []
         for cell in self.get_cells(row, ColumnRole.CLASS_NAME):
-            is_known = build_name_key(cell) in self.known_class_keys
-            for name in map(normalize_name, [cell] if is_known else CLASS_SEPARATOR_PATTERN.split(cell)):
-                if not extract_label(name):
-                    continue
-                if find_name_error(name) is None:
-                    class_names.append(name)
-                else:
-                    self.add_report(row, RowProblem.INVALID_CLASS_NAME, name)
+            valid_names, invalid_names = self.split_class_cell(cell)
+            class_names += valid_names
+            for name in invalid_names:
+                self.add_report(row, RowProblem.INVALID_CLASS_NAME, name)
         return merge_class_names(class_names)
 
     def parse_guardians(self, row: Row) -> list[GuardianEntry]:
@@ -183,6 +181,14 @@ class RowParser:
                     self.add_report(row, RowProblem.INVALID_GUARDIAN_NAME, personal_name)
             guardians.append(guardian)
         return guardians
+
+
+def split_class_cell(cell: str, *, known_class_keys: Collection[str]) -> tuple[list[str], list[str]]:
+    """Return the valid and the invalid class names in `cell`."""
+    parts = [cell] if build_name_key(cell) in known_class_keys else CLASS_SEPARATOR_PATTERN.split(cell)
+    names = [normalize_name(part) for part in parts if extract_label(part)]
+    invalid_names = [name for name in names if find_name_error(name)]
+    return [name for name in names if name not in invalid_names], invalid_names
 
 
 def is_footer(name: str, row: Row) -> bool:

@@ -49,6 +49,9 @@ class RejectedText:
 
 
 def parse_phone_cell(cell: str) -> list[CellPhone | RejectedText]:
+    # Almost every cell is one bare number, and a file has tens of thousands.
+    if MOBILE_NUMBER_PATTERN.fullmatch(cell):
+        return [parse_number(cell, label="", entry=cell)]
     text = DECIMAL_ZEROS_PATTERN.sub(r"\1", unicodedata.normalize("NFKC", cell))
     if extract_label(text) in BLANK_MARKERS:
         return []

@@ -101,7 +101,7 @@ def build_plan(table: Table, roster: StoredRoster, answers: Mapping[int, str]) -
 def unify_class_names(entry: StudentEntry, class_name_by_key: dict[str, str]) -> StudentEntry:
     """Spell each class as the roster does. A new class enters `class_name_by_key` as it is first spelt."""
     class_names = [class_name_by_key.setdefault(build_name_key(name), name) for name in entry.class_names]
-    return replace(entry, class_names=class_names)
+    return entry if class_names == entry.class_names else replace(entry, class_names=class_names)
 
 
 def merge_changes(changes: list[StudentChange], reports: list[RowReport]) -> StudentChange:

@@ -7,7 +7,7 @@ from enum import Enum
 class FileProblem(Enum):
     NO_FILE = "Choose a file to upload."
     FILE_TOO_LARGE = "The file is larger than %(limit)s MB. Split it, or remove pictures and unused sheets."
-    TOO_MANY_ROWS = "The list has more than %(limit)s rows. Split it and import each part."
+    TOO_MANY_ROWS = "A sheet has more than %(limit)s rows. Split it and import each part."
     TOO_MANY_COLUMNS = "The list has more than %(limit)s columns. Copy the columns you need to a new file."
     EXPANDS_TOO_MUCH = "The workbook expands to more than %(limit)s MB. Copy the list to a new workbook."
     TOO_MANY_ELEMENTS = (

@@ -3,7 +3,7 @@
 import csv
 import re
 import warnings
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO, StringIO
@@ -14,16 +14,17 @@ import charset_normalizer
 import openpyxl
 from openpyxl.xml.constants import MAX_ROW as LAST_EXCEL_ROW_NUMBER
 
+from kkachi.roster_import.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_FILE_BYTES,
+    MAX_FILE_MEGABYTES,
+    MAX_LEADING_ROW_COUNT,
+    check_row_count,
+    check_workbook_size,
+)
 from kkachi.roster_import.problems import FileProblem, RosterFileError
-from kkachi.roster_import.workbook_limits import BYTES_PER_MEGABYTE, check_workbook_size
 from kkachi.text import normalize_text
 
-MAX_FILE_MEGABYTES = 5
-MAX_FILE_BYTES = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE
-MAX_ROW_COUNT = 20_000
-# Titles and the header are among this many rows at the top, and do not count towards `MAX_ROW_COUNT`.
-MAX_LEADING_ROW_COUNT = 50
-MAX_COLUMN_COUNT = 256
 # No name or list of numbers is this long. A longer cell is cut, and ends with the mark.
 MAX_CELL_LENGTH = 300
 TRUNCATION_MARK = "…"
@@ -68,8 +69,14 @@ class Sheet:
         return self.name is None
 
 
-def read_sheet(file_data: bytes, *, sheet_name: str | None = None) -> Sheet:
-    """Read the format that `file_data` has, whatever the file's name. The default sheet is the first used."""
+RowsPredicate = Callable[[list[Row]], bool]
+
+
+def read_sheet(file_data: bytes, *, sheet_name: str | None = None, is_roster: RowsPredicate = bool) -> Sheet:
+    """Read the format that `file_data` has, whatever the file's name.
+
+    Without `sheet_name`, read the first sheet whose rows satisfy `is_roster`, or else the first sheet.
+    """
     if len(file_data) > MAX_FILE_BYTES:
         raise RosterFileError(FileProblem.FILE_TOO_LARGE, limit=MAX_FILE_MEGABYTES)
     if file_data.startswith(OLE_SIGNATURE):
@@ -80,7 +87,7 @@ def read_sheet(file_data: bytes, *, sheet_name: str | None = None) -> Sheet:
     if not file_data.startswith(ZIP_SIGNATURE):
         return Sheet(collect_rows(read_csv_records(file_data)))
     try:
-        return read_workbook(file_data, sheet_name)
+        return read_workbook(file_data, sheet_name, is_roster)
     except RosterFileError:
         raise
     except Exception as error:
@@ -88,7 +95,7 @@ def read_sheet(file_data: bytes, *, sheet_name: str | None = None) -> Sheet:
         raise RosterFileError(FileProblem.UNREADABLE) from error
 
 
-def read_workbook(file_data: bytes, sheet_name: str | None) -> Sheet:
+def read_workbook(file_data: bytes, sheet_name: str | None, is_roster: RowsPredicate) -> Sheet:
     with ZipFile(BytesIO(file_data)) as archive:
         check_workbook_size(archive)
     with closing(
@@ -97,14 +104,16 @@ def read_workbook(file_data: bytes, sheet_name: str | None) -> Sheet:
         names = [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         if sheet_name is not None and sheet_name not in names:
             raise RosterFileError(FileProblem.SHEET_NOT_FOUND, name=sheet_name)
+        sheets = []
         for name in names if sheet_name is None else [sheet_name]:
             worksheet = workbook[name]
             # The declared dimensions can be too small, which hides rows, or as large as Excel allows.
             worksheet.reset_dimensions()
-            rows = collect_rows(worksheet.iter_rows(values_only=True))
-            if rows:
-                return Sheet(rows, name, names)
-        return Sheet([], sheet_name or names[0], names)
+            sheet = Sheet(collect_rows(worksheet.iter_rows(values_only=True)), name, names)
+            if is_roster(sheet.rows):
+                return sheet
+            sheets.append(sheet)
+        return sheets[0]
 
 
 def read_csv_records(file_data: bytes) -> Iterator[list[str]]:
@@ -143,8 +152,8 @@ def collect_rows(records: Iterable[Sequence[object]]) -> list[Row]:
     for number, values in enumerate(records, start=1):
         if len(values) > MAX_COLUMN_COUNT:
             raise RosterFileError(FileProblem.TOO_MANY_COLUMNS, limit=MAX_COLUMN_COUNT)
-        if number > LAST_EXCEL_ROW_NUMBER or len(rows) > MAX_LEADING_ROW_COUNT + MAX_ROW_COUNT:
-            raise RosterFileError(FileProblem.TOO_MANY_ROWS, limit=MAX_ROW_COUNT)
+        # openpyxl yields a blank row for every row number that the sheet skips.
+        check_row_count(number if number > LAST_EXCEL_ROW_NUMBER else len(rows))
         cells = [format_cell(value) for value in values]
         if any(cells):
             rows.append(Row(number, cells))

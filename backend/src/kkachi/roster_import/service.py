@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from kkachi.academies.locking import lock_academy
 from kkachi.academies.models import Academy
 from kkachi.roster_import.applying import apply_plan
-from kkachi.roster_import.columns import ColumnRole, Table, build_table
+from kkachi.roster_import.columns import ColumnRole, Table, build_table, resembles_roster
 from kkachi.roster_import.planning import ImportPlan, ImportSummary, build_plan
 from kkachi.roster_import.reading import read_sheet
 from kkachi.roster_import.stored_roster import load_roster
@@ -29,7 +29,7 @@ class StalePreviewError(Exception):
 
 
 def read_table(file_data: bytes, options: ImportOptions) -> Table:
-    sheet = read_sheet(file_data, sheet_name=options.sheet_name)
+    sheet = read_sheet(file_data, sheet_name=options.sheet_name, is_roster=resembles_roster)
     return build_table(sheet, header_row_number=options.header_row_number, roles=options.role_by_letter)
 
 

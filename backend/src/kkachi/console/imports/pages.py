@@ -9,9 +9,9 @@ from kkachi.console.forms import Form
 from kkachi.console.rendering import render_page
 from kkachi.roster_import import service, uploads
 from kkachi.roster_import.columns import Table, find_column_problem
+from kkachi.roster_import.limits import MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 from kkachi.roster_import.models import RosterUpload
 from kkachi.roster_import.problems import FileProblem, RosterFileError
-from kkachi.roster_import.reading import MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 
 # Starlette reads at most 1,000 fields of a form. The next questions are shown once these are answered.
 MAX_SHOWN_QUESTION_COUNT = 100

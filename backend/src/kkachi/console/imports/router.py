@@ -21,9 +21,10 @@ from kkachi.console.translation import get_language
 from kkachi.dependencies import DatabaseSession
 from kkachi.roster_import import service, uploads
 from kkachi.roster_import.columns import ColumnRole
+from kkachi.roster_import.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
 from kkachi.roster_import.models import RosterUpload
 from kkachi.roster_import.problems import FileProblem, RosterFileError
-from kkachi.roster_import.reading import MAX_FILE_BYTES, MAX_ROW_COUNT, format_cell
+from kkachi.roster_import.reading import format_cell
 from kkachi.roster_import.service import ImportOptions, StalePreviewError
 from kkachi.roster_import.template import build_template
 
