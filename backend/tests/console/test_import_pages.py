@@ -132,7 +132,7 @@ def test_confirm_imports_the_previewed_students(console, session):
 def test_confirm_discards_the_file(console, session):
     confirm_preview(console, start_import(console))
 
-    assert session.scalar(select(RosterUpload.file_data)) == b""
+    assert session.execute(select(RosterUpload.file_data, RosterUpload.sheet)).one() == (b"", None)
 
 
 def test_simultaneous_confirmations_import_once_and_both_show_the_result(console, session):

@@ -19,12 +19,15 @@ from kkachi.roster_import.stored_roster import StoredRoster
 ColumnValues = dict[str, object]
 
 
-def apply_plan(session: Session, plan: ImportPlan, roster: StoredRoster, *, academy_id: UUID, today: date) -> None:
+def apply_plan(
+    session: Session, plan: ImportPlan, roster: StoredRoster, *, academy_id: UUID, today: date
+) -> None:
     """`roster` is the one that `plan` was built from. The caller holds the academy's lock, and commits."""
     new_class_id_by_name = {name: uuid4() for name in plan.new_class_names}
     class_id_by_name = roster.class_id_by_name | new_class_id_by_name
     class_rows: list[ColumnValues] = [
-        {"id": class_id, "academy_id": academy_id, "name": name} for name, class_id in new_class_id_by_name.items()
+        {"id": class_id, "academy_id": academy_id, "name": name}
+        for name, class_id in new_class_id_by_name.items()
     ]
     student_rows: list[ColumnValues] = []
     guardian_rows: list[ColumnValues] = []
@@ -38,7 +41,13 @@ def apply_plan(session: Session, plan: ImportPlan, roster: StoredRoster, *, acad
             for name in class_names
         )
         guardian_rows.extend(
-            {"id": uuid4(), "student_id": student_id, "name": guardian.name, "phone": guardian.phone, "index": index}
+            {
+                "id": uuid4(),
+                "student_id": student_id,
+                "name": guardian.name,
+                "phone": guardian.phone,
+                "index": index,
+            }
             for index, guardian in enumerate(guardians, start=first_index)
         )
 
@@ -48,7 +57,9 @@ def apply_plan(session: Session, plan: ImportPlan, roster: StoredRoster, *, acad
         add_details(student_id, entry.class_names, entry.guardians, first_index=0)
     for change in plan.changes:
         first_index = max((guardian.index + 1 for guardian in change.student.guardians), default=0)
-        add_details(change.student.id, change.added_class_names, change.added_guardians, first_index=first_index)
+        add_details(
+            change.student.id, change.added_class_names, change.added_guardians, first_index=first_index
+        )
 
     insert_rows(session, AcademyClass, class_rows)
     insert_rows(session, Student, student_rows)
@@ -72,7 +83,9 @@ def insert_rows(session: Session, model: type[Base], rows: list[ColumnValues]) -
 
 def update_stored_rows(session: Session, changes: list[StudentChange], *, today: date) -> None:
     student_rows = [
-        {"id": change.student.id, "active": change.new_active} for change in changes if change.new_active is not None
+        {"id": change.student.id, "active": change.new_active}
+        for change in changes
+        if change.new_active is not None
     ]
     guardian_rows = [
         {"id": guardian.stored.id, "name": guardian.name, "phone": guardian.phone}

@@ -19,6 +19,7 @@ class RosterUpload(Base):
     file_name: Mapped[str]
     # Emptied by the confirmation: a file can hold personal data that the import does not read.
     file_data: Mapped[bytes]
+    # The selected `Sheet` of `file_data`, so that each step need not parse the file. Cleared with it.
     sheet: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     # An `ImportOptions`.
     options: Mapped[dict[str, Any]] = mapped_column(JSONB)

@@ -3,17 +3,20 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
 from kkachi.errors import ErrorCode, NotFoundError
-from kkachi.roster_import.columns import Table
+from kkachi.roster_import.columns import Table, build_table
 from kkachi.roster_import.models import RosterUpload
 from kkachi.roster_import.problems import FileProblem, RosterFileError
+from kkachi.roster_import.reading import Sheet
 from kkachi.roster_import.service import ImportOptions, confirm_import, read_table
 
 UPLOAD_LIFETIME = timedelta(days=1)
+SHEET_ADAPTER = TypeAdapter(Sheet)
 
 
 def create_upload(
@@ -25,9 +28,9 @@ def create_upload(
     if not table.data_rows and len(table.sheet.all_sheet_names) <= 1:
         raise RosterFileError(FileProblem.EMPTY)
     upload = RosterUpload(academy_id=academy_id, file_name=file_name, file_data=file_data, created_at=now)
-    upload.options = options.model_dump(mode="json")
+    upload.sheet = SHEET_ADAPTER.dump_python(table.sheet)
     session.add(upload)
-    session.commit()
+    save_options(session, upload, options)
     return upload
 
 
@@ -56,7 +59,15 @@ def save_options(session: Session, upload: RosterUpload, options: ImportOptions)
 
 
 def read_upload(upload: RosterUpload) -> Table:
-    return read_table(upload.file_data, get_options(upload))
+    options = get_options(upload)
+    sheet = SHEET_ADAPTER.validate_python(upload.sheet)
+    return build_table(sheet, header_row_number=options.header_row_number, roles=options.role_by_letter)
+
+
+def select_source(session: Session, upload: RosterUpload, options: ImportOptions) -> None:
+    """Read the sheet and header row of `options`. A `RosterFileError` leaves `upload` as it is."""
+    upload.sheet = SHEET_ADAPTER.dump_python(read_table(upload.file_data, options).sheet)
+    save_options(session, upload, options)
 
 
 def confirm_upload(
@@ -69,6 +80,7 @@ def confirm_upload(
     summary = confirm_import(session, table, get_options(upload), academy=academy, digest=digest, now=now)
     upload.summary = summary.model_dump()
     upload.file_data = b""
+    upload.sheet = None
     upload.options = {}
     session.commit()
 

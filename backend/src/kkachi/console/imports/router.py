@@ -104,10 +104,9 @@ def select_source(
     if selection.sheet_name == table.sheet.name or selection.header_row_number != table.header.number:
         options.header_row_number = selection.header_row_number
     try:
-        service.read_table(upload.file_data, options)
+        uploads.select_source(session, upload, options)
     except RosterFileError as error:
         return render_columns_page(request, upload, table, error=error)
-    uploads.save_options(session, upload, options)
     return redirect_to(request, f"{get_upload_path(upload)}/columns")
 
 
