@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
@@ -90,7 +90,10 @@ describe('selection mode', () => {
 
   it('ends on the Android back button', async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderWithAllSelected();
+    const { user } = await renderTwoBatches();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressButton(user, 'Select');
+    platform.restore();
     const [, handleBackPress] = addEventListener.mock.lastCall!;
 
     act(() => void handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
 
@@ -22,7 +22,7 @@ export function useBatchSelection(selectableBatches: readonly BatchResponse[]): 
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return;
+      if (!isSelecting || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setSelectedIds(null);
         return true;
