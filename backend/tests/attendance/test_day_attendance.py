@@ -2,6 +2,7 @@ from datetime import date, time
 
 import pytest
 
+from kkachi.attendance.schemas import DayAttendanceResponse
 from kkachi.roster.models import Closure, Enrollment
 
 TODAY = date(2027, 1, 11)
@@ -101,3 +102,17 @@ def test_student_who_left_a_class_stays_in_its_past_sessions(
 
 def test_future_date_is_refused(client):
     assert client.get("/attendance", params={"date": "2027-01-12"}).json()["code"] == "futureDate"
+
+
+def test_response_matches_its_declared_model(client, factory, math_class):
+    factory.create_class_session(math_class, TODAY)
+    marked_student = factory.create_student('따옴표 "민지"', classes=[math_class])
+    factory.create_student("반 없음")
+    client.put(f"/attendance/{marked_student.id}", json={"status": "late", "date": str(TODAY)})
+
+    response = client.get("/attendance", params={"scope": "all"})
+
+    day = DayAttendanceResponse.model_validate_json(
+        response.text, by_alias=True, by_name=False, extra="forbid"
+    )
+    assert [student.name for student in day.students] == ['따옴표 "민지"', "반 없음"]

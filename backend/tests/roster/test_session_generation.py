@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from kkachi.roster.models import ClassSession, TimetableSlot
-from kkachi.roster.sessions import generate_upcoming_sessions, list_held_sessions
+from kkachi.roster.sessions import generate_upcoming_sessions, select_held_sessions
 
 MONDAY = date(2027, 1, 11)
 MONDAY_MORNING = datetime.fromisoformat("2027-01-11T01:00:00+09:00")
@@ -29,4 +29,4 @@ def test_generation_does_not_restore_a_cancelled_session(session, factory, acade
 
     generate_upcoming_sessions(session, now=MONDAY_MORNING)
 
-    assert list_held_sessions(session, academy_id=academy.id, day=MONDAY) == []
+    assert session.execute(select_held_sessions(academy_id=academy.id, day=MONDAY)).all() == []

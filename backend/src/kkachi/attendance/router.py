@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 
 from kkachi.attendance import service
 from kkachi.attendance.schemas import (
@@ -20,17 +20,18 @@ from kkachi.schemas import CalendarDate
 router = APIRouter(tags=["attendance"])
 
 
-@router.get("/attendance")
+@router.get("/attendance", response_model=DayAttendanceResponse)
 def get_attendance(
     staff: CurrentStaff,
     session: DatabaseSession,
     date: CalendarDate | None = None,
     scope: AttendanceScope = AttendanceScope.TODAY,
-) -> DayAttendanceResponse:
+) -> Response:
     """List the active students with their status on `date`, by default the academy's current date."""
-    return service.get_day_attendance(
+    document = service.get_day_attendance_json(
         session, academy=staff.academy, day=date, scope=scope, now=get_current_time()
     )
+    return Response(document, media_type="application/json")
 
 
 @router.post("/attendance/bulk")

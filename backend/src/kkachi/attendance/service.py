@@ -2,12 +2,12 @@ from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import func
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
 from kkachi.attendance import rules
-from kkachi.attendance.records import read_records, select_student_states, write_status
+from kkachi.attendance.day_list import encode_day_attendance
+from kkachi.attendance.records import read_records, write_status
 from kkachi.attendance.schemas import (
     AttendanceRecordResponse,
     AttendanceScope,
@@ -17,36 +17,22 @@ from kkachi.attendance.schemas import (
     DayAttendanceResponse,
 )
 from kkachi.auth.models import StaffAccount
-from kkachi.database import fetch_dicts
 from kkachi.errors import ErrorCode, NotFoundError
-from kkachi.roster.models import Student
-from kkachi.roster.service import list_classes, select_class_ids
-from kkachi.roster.sessions import list_held_sessions
+
+
+def get_day_attendance_json(
+    session: Session, *, academy: Academy, day: date | None, scope: AttendanceScope, now: datetime
+) -> str:
+    today = academy.get_local_date(now)
+    rules.validate_attendance_date(day or today, today=today)
+    return encode_day_attendance(session, academy_id=academy.id, day=day or today, scope=scope)
 
 
 def get_day_attendance(
     session: Session, *, academy: Academy, day: date | None, scope: AttendanceScope, now: datetime
 ) -> DayAttendanceResponse:
-    today = academy.get_local_date(now)
-    day = day or today
-    rules.validate_attendance_date(day, today=today)
-    class_sessions = list_held_sessions(session, academy_id=academy.id, day=day)
-    enrolled = select_class_ids(academy_id=academy.id, day=day)
-    query = (
-        select_student_states(academy_id=academy.id, day=day)
-        .outerjoin(enrolled, enrolled.c.student_id == Student.id)
-        .add_columns(Student.name, func.coalesce(enrolled.c.class_ids, []).label("class_ids"))
-        .where(Student.active)
-        .order_by(Student.name, Student.id)
-    )
-    if scope is AttendanceScope.TODAY:
-        query = query.where(enrolled.c.class_ids.overlap([item.class_id for item in class_sessions]))
-    return DayAttendanceResponse(
-        date=day,
-        classes=list_classes(session, academy_id=academy.id),
-        sessions=class_sessions,
-        students=fetch_dicts(session, query),
-    )
+    document = get_day_attendance_json(session, academy=academy, day=day, scope=scope, now=now)
+    return DayAttendanceResponse.model_validate_json(document, by_alias=True)
 
 
 def update_status(

@@ -7,7 +7,8 @@ from uuid import UUID
 
 from celery import Celery
 from pydantic_core import to_json
-from sqlalchemy import func, select, text
+from sqlalchemy import func, literal, select, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
@@ -169,18 +170,19 @@ def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now:
 
 def find_duplicate_phones(session: Session, *, academy: Academy, plan: BatchPlan) -> list[str]:
     day_start, day_end = academy.get_day_range(academy.get_local_date(plan.send_time.scheduled_at))
-    rows = session.execute(
-        select(Recipient.phone, Recipient.rendered_body)
+    bodies_by_phone = {
+        addressee.phone: render_body(plan.message.body, addressee.student_names)
+        for addressee in plan.addressees
+    }
+    phones = session.scalars(
+        select(Recipient.phone)
         .join(Recipient.batch)
         .where(
             is_scheduled_between(academy, day_start, day_end),
-            Recipient.phone.in_([addressee.phone for addressee in plan.addressees]),
+            Recipient.rendered_body == literal(bodies_by_phone, JSONB).op("->>")(Recipient.phone),
             Recipient.status.in_([RecipientStatus.SCHEDULED, RecipientStatus.SENT]),
         )
+        .distinct()
+        .order_by(Recipient.phone)
     )
-    existing_texts = {(phone, rendered_body) for phone, rendered_body in rows}
-    return [
-        addressee.phone
-        for addressee in plan.addressees
-        if (addressee.phone, render_body(plan.message.body, addressee.student_names)) in existing_texts
-    ]
+    return list(phones)

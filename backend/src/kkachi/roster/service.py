@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Subquery, Uuid, func, select
+from sqlalchemy import Select, Subquery, Uuid, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -51,10 +51,13 @@ def list_students(session: Session, *, academy_id: UUID, today: date) -> list[St
     ]
 
 
-def list_classes(session: Session, *, academy_id: UUID) -> list[ClassResponse]:
-    rows = session.execute(
+def select_classes(*, academy_id: UUID) -> Select[UUID, str]:
+    return (
         select(AcademyClass.id, AcademyClass.name)
         .where(AcademyClass.academy_id == academy_id, AcademyClass.active)
         .order_by(AcademyClass.name)
     )
-    return [ClassResponse(id=class_id, name=name) for class_id, name in rows]
+
+
+def list_classes(session: Session, *, academy_id: UUID) -> list[ClassResponse]:
+    return [ClassResponse(**row) for row in fetch_dicts(session, select_classes(academy_id=academy_id))]

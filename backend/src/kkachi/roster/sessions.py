@@ -3,13 +3,12 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, exists, or_, select
+from sqlalchemy import Select, and_, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
 from kkachi.roster.models import AcademyClass, ClassSession, Closure, TimetableSlot
-from kkachi.roster.schemas import ClassSessionResponse
 
 GENERATED_DAY_COUNT = 60
 
@@ -21,19 +20,19 @@ IS_DURING_CLOSURE = exists().where(
 IS_SESSION_HELD = and_(~ClassSession.is_cancelled, or_(ClassSession.is_makeup, ~IS_DURING_CLOSURE))
 
 
-def list_held_sessions(session: Session, *, academy_id: UUID, day: date) -> list[ClassSessionResponse]:
-    rows = session.execute(
+def select_held_sessions(*, academy_id: UUID, day: date) -> Select[UUID, UUID, str, str]:
+    """Select the `ClassSessionResponse` fields of the sessions that are held on `day`."""
+    return (
         select(
             ClassSession.id,
             ClassSession.class_id,
             AcademyClass.name.label("class_name"),
-            ClassSession.start_time,
+            func.to_char(ClassSession.start_time, "HH24:MI").label("start_time"),
         )
-        .join(AcademyClass)
+        .join_from(ClassSession, AcademyClass)
         .where(AcademyClass.academy_id == academy_id, ClassSession.date == day, IS_SESSION_HELD)
         .order_by(ClassSession.start_time, AcademyClass.name)
     )
-    return [ClassSessionResponse.model_validate(row) for row in rows]
 
 
 def generate_sessions(
