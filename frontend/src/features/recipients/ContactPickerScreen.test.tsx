@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildGuardian, buildStudent } from '../../../dev/testing/builders';
+import { getButton } from '../../../dev/testing/queries';
 import { getDraftRecipients, getRequestRecipients } from '../../../dev/testing/recipients';
-import { advanceTime, createTestServices } from '../../../dev/testing/render';
+import { advanceTime, createTestServices, setAppState } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';
 import type { ContactsPermission } from '../../services/contacts';
-import * as checkboxRow from './CheckboxRow';
+import * as cardRow from './CardRow';
 import { convertStudentsToRecipients, createContactRecipient } from './conversions';
 import { useRecipientStore } from './recipientStore';
 
@@ -25,17 +25,6 @@ function renderPicker(services = createServices()) {
 
 function findCheckbox(name: string | RegExp) {
   return screen.findByRole('checkbox', { name });
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
-async function changeAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
-  });
 }
 
 describe('selection', () => {
@@ -123,9 +112,9 @@ describe('permission', () => {
     const { services } = await renderPicker(createServices('denied'));
     await screen.findByText('Contacts access is off');
 
-    await changeAppState('background');
+    await setAppState('background');
     services.contacts.setPermission('granted');
-    await changeAppState('active');
+    await setAppState('active');
 
     expect(await findCheckbox(BUS_DRIVER)).toBeOnTheScreen();
   });
@@ -207,7 +196,7 @@ describe('5,000 contacts', () => {
   });
 
   it('renders one row when a contact is selected', async () => {
-    const renderSpy = jest.spyOn(checkboxRow, 'CheckboxRow');
+    const renderSpy = jest.spyOn(cardRow, 'CardRow');
     const { user } = await renderLargePicker();
     const [checkbox] = await screen.findAllByRole('checkbox');
     await advanceTime(1000);

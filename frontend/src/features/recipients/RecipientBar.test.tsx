@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGuardian, buildStudent } from '../../../dev/testing/builders';
+import { getButton } from '../../../dev/testing/queries';
 import { buildManualRecipients, getDraftRecipients } from '../../../dev/testing/recipients';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -19,10 +20,6 @@ function buildGuardianEntries(studentName: string, phone: string) {
   return convertStudentsToRecipients([
     buildStudent({ name: studentName, guardians: [buildGuardian({ phone })] }),
   ]);
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
 }
 
 async function submitNumbers(text: string, entries: DraftRecipient[] = []) {
@@ -143,7 +140,7 @@ describe('manual entry', () => {
   it('reports a duplicate that was merged', async () => {
     await submitNumbers('01023456789', buildGuardianEntries('Minji', PHONE));
 
-    expect(screen.getByText('1 duplicate merged. Each number gets one text.')).toBeOnTheScreen();
+    expect(screen.getByText('1 duplicate number merged.')).toBeOnTheScreen();
   });
 
   it.each([999, 1000])('ends with 1,000 recipients when a number is added to %i', async (count) => {

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { getButton } from '../../../dev/testing/queries';
 import { buildManualRecipients, getDraftRecipients } from '../../../dev/testing/recipients';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -13,10 +14,6 @@ const busDriver = createContactRecipient('+821023456789', 'Bus driver');
 function renderList(entries: DraftRecipient[]) {
   useRecipientStore.getState().replaceRecipients(entries);
   return renderApp({ route: { name: 'RecipientList' } });
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
 }
 
 it.each(['bus', '2345-6789'])('finds one of 1,000 recipients with the query "%s"', async (query) => {

@@ -40,9 +40,7 @@ export const RecipientRow = memo(function RecipientRow({
       <View style={styles.row}>
         <IconBadge icon={SOURCE_ICONS[source]} size={36} />
         <View style={styles.texts} accessible>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {label}
-          </Text>
+          <Text variant="bodyStrong">{label}</Text>
           <Text variant="caption" color={colors.textTertiary} isTabular>
             {label === displayNumber ? sourceName : `${displayNumber} · ${sourceName}`}
           </Text>

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, showToast, useModal } from '../../components';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { NumberSheet } from './NumberSheet';
 
+/** On a narrower screen the three buttons fit in one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 export function SourceButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { contacts } = useServices();
   const numberSheet = useModal();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   // The tap requests the permission. The picker only reads it, and explains a denial.
   async function openContactPicker(): Promise<void> {
@@ -30,19 +34,19 @@ export function SourceButtons(): ReactElement {
       <View style={styles.row}>
         <Button
           {...buttonProps}
-          icon="users"
+          icon={hasIcons ? 'users' : undefined}
           label={t('recipients.guardianPicker.title')}
           onPress={() => navigation.navigate('GuardianPicker')}
         />
         <Button
           {...buttonProps}
-          icon="book"
+          icon={hasIcons ? 'book' : undefined}
           label={t('recipients.contactPicker.title')}
           onPress={() => void openContactPicker()}
         />
         <Button
           {...buttonProps}
-          icon="hash"
+          icon={hasIcons ? 'hash' : undefined}
           label={t('recipients.number.button')}
           onPress={numberSheet.open}
         />

@@ -8,7 +8,7 @@ export type GuardianSelection = ReadonlySet<string>;
 
 export type SelectionState = boolean | 'mixed';
 
-export function listGuardianIds(students: readonly StudentResponse[]): string[] {
+function listGuardianIds(students: readonly StudentResponse[]): string[] {
   return students.flatMap(({ guardians }) => guardians.map(({ id }) => id));
 }
 
