@@ -115,12 +115,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
         />
       );
     }
-    return (
-      <>
-        {isRetryableError(sendError) && <Notice tone="warning" message={t('compose.review.unconfirmed')} />}
-        <ConfirmButton preview={selection?.preview} isSending={isSending} onPress={send} />
-      </>
-    );
+    return <ConfirmButton preview={selection?.preview} isSending={isSending} onPress={send} />;
   }
 
   return (
@@ -130,6 +125,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
       header={<BackHeader title={t('compose.review.title')} />}
       footer={renderFooter()}
     >
+      {isRetryableError(sendError) && <Notice tone="warning" message={t('compose.review.unconfirmed')} />}
       {renderContent()}
       <BottomSheet {...scheduleSheet.props} title={t('compose.scheduleSheet.title')}>
         <ScheduleForm

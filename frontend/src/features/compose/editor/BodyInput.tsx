@@ -6,8 +6,6 @@ import { inputTextStyle } from '../../../components';
 import { colors, typography } from '../../../theme';
 import { setDraftBody, useDraftStore } from '../draftStore';
 
-const MIN_HEIGHT = 104;
-
 type Selection = { start: number; end: number };
 
 export type BodyInputHandle = { isFocused: () => boolean; insertAtCursor: (text: string) => void };
@@ -23,7 +21,6 @@ export function BodyInput({ ref }: Props): ReactElement {
   const selectionRef = useRef<Selection | null>(null);
   // Set only from an insertion until the next input event, as a controlled selection disturbs typing.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
-  const [contentHeight, setContentHeight] = useState(0);
 
   useEffect(() => {
     // A selection is meaningless once a notice or another draft has replaced the body.
@@ -62,12 +59,16 @@ export function BodyInput({ ref }: Props): ReactElement {
         selectionRef.current = nativeEvent.selection;
         setForcedSelection(undefined);
       }}
-      onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-      style={[styles.input, { minHeight: Math.max(MIN_HEIGHT, body === '' ? 0 : contentHeight) }]}
+      style={styles.input}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { ...inputTextStyle, lineHeight: typography.input.lineHeight, textAlignVertical: 'top' },
+  input: {
+    ...inputTextStyle,
+    minHeight: 104,
+    lineHeight: typography.input.lineHeight,
+    textAlignVertical: 'top',
+  },
 });
