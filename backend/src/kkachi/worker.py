@@ -20,6 +20,7 @@ from kkachi.logs import configure_logging
 from kkachi.media.service import delete_unattached_images
 from kkachi.resources import open_resources
 from kkachi.roster.sessions import generate_upcoming_sessions
+from kkachi.roster_import.uploads import delete_expired_uploads
 
 MAINTENANCE_INTERVAL = timedelta(hours=1)
 # Senders cannot take these threads, so a gateway that hangs does not stop the dispatcher or maintenance.
@@ -101,4 +102,5 @@ def run_maintenance() -> None:
     with resources.session_factory() as session:
         generate_upcoming_sessions(session, now=now)
         delete_unattached_images(session, now=now)
+        delete_expired_uploads(session, now=now)
         delete_expired_sessions(session, now=now)

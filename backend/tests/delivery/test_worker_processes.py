@@ -15,6 +15,7 @@ from kkachi.auth.models import LoginSession
 from kkachi.clock import get_current_time
 from kkachi.media.models import MediaImage
 from kkachi.roster.models import ClassSession, TimetableSlot
+from kkachi.roster_import.models import RosterUpload
 from tests.delivery.rows import count_outcomes, load_phones, load_recipients, load_state
 from tests.support.redis_server import PrivateRedisServer
 from tests.support.waiting import wait_until
@@ -240,6 +241,15 @@ def test_beat_runs_maintenance_when_it_starts(session, factory, start_celery):
     two_days_ago = get_current_time() - timedelta(days=2)
     factory.create_class(slots=[TimetableSlot(weekday=0, start_time=time(15))])
     factory.create_image(created_at=two_days_ago)
+    factory.save_row(
+        RosterUpload(
+            academy_id=factory.academy.id,
+            file_name="roster.csv",
+            file_data=b"",
+            options={},
+            created_at=two_days_ago,
+        )
+    )
     factory.save_row(LoginSession(staff=factory.staff, expires_at=two_days_ago))
 
     def count_rows(model):
@@ -250,6 +260,7 @@ def test_beat_runs_maintenance_when_it_starts(session, factory, start_celery):
     wait_for_condition(lambda: count_rows(LoginSession) == 0)
 
     assert count_rows(MediaImage) == 0
+    assert count_rows(RosterUpload) == 0
     assert count_rows(ClassSession) > 0
 
 
