@@ -1,6 +1,8 @@
 import type { BatchResponse, RecipientResponse, StatusCounts } from '../../api/generated/types.gen';
 import { toAcademyDate } from '../../i18n/dates';
 
+export const COUNTED_STATUSES = ['sent', 'failed', 'scheduled'] as const;
+
 /** Returns the YYYY-MM of a YYYY-MM-DD date. */
 export function getMonth(date: string): string {
   return date.slice(0, 7);

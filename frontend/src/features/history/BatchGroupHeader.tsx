@@ -28,7 +28,7 @@ export function BatchGroupHeader({ batch, isResendPending, onResend }: Props): R
         onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
         style={styles.texts}
       >
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {getFirstLine(batch)}
         </Text>
         <Text variant="caption" color={colors.textTertiary} isTabular>

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,16 +37,14 @@ type Props = {
   date: string;
   filter: DayFilter;
   batches: BatchResponse[];
-  refetchBatches: () => Promise<unknown>;
+  monthQuery: UseQueryResult;
   /** Replaces the list when no text matches `filter`. */
   emptyState: ReactElement;
 };
 
-export function DayRecipientList({ date, filter, batches, refetchBatches, emptyState }: Props): ReactElement {
+export function DayRecipientList({ date, filter, batches, monthQuery, emptyState }: Props): ReactElement {
   const { recipients, pagesQuery, setFirstVisibleRecipient } = useDayRecipients(date, filter);
-  const { refresh, refreshControl } = usePullToRefresh(() =>
-    Promise.all([refetchBatches(), pagesQuery.refetch()]),
-  );
+  const { refresh, refreshControl } = usePullToRefresh([monthQuery, pagesQuery]);
   const { openRecipient, ...sheet } = useRecipientSheet(recipients ?? []);
   const { startResend, pendingBatchId, sheetProps } = useResend();
   const expectedCount = countByFilter(batches)[filter];

@@ -40,7 +40,7 @@ export function HistoryDetailScreen({ route }: RootScreenProps<'HistoryDetail'>)
   const { t } = useTranslation();
   const { formatLongDate } = useDateFormatter(useAcademy().utcOffset);
   const { monthQuery, batchesByDate } = useMonthBatches(getMonth(date));
-  const { refresh } = usePullToRefresh(monthQuery.refetch);
+  const { refresh } = usePullToRefresh([monthQuery]);
   const [filter, setFilter] = useState<DayFilter>('all');
   const batches = batchesByDate.get(date) ?? NO_BATCHES;
   const counts = countByFilter(batches);
@@ -73,7 +73,7 @@ export function HistoryDetailScreen({ route }: RootScreenProps<'HistoryDetail'>)
           date={date}
           filter={filter}
           batches={batches}
-          refetchBatches={monthQuery.refetch}
+          monthQuery={monthQuery}
           emptyState={<EmptyFilter filter={filter} onShowAll={() => setFilter('all')} />}
         />
       ) : (

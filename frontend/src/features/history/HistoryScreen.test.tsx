@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
@@ -80,6 +81,18 @@ it('shows no total, rather than zero, when the month fails to load', async () =>
 
   expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sent, –')).toBeOnTheScreen();
+});
+
+it('keeps the month and offers a retry when pull-to-refresh fails', async () => {
+  const { api } = await renderApp({ ...createMonth(), route });
+  await screen.findByText('Latest');
+  api.on('GET /batches').replyWithStatus(500);
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+  await advanceTime(1_000);
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByText('Closed today')).toBeOnTheScreen();
 });
 
 it('shows the cached month after an offline relaunch', async () => {

@@ -4,18 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
-import {
-  Card,
-  CountBox,
-  CountBoxRow,
-  EmptyState,
-  Icon,
-  listContentStyle,
-  Screen,
-  SectionHeader,
-  statusAppearance,
-  TabHeader,
-} from '../../components';
+import { Card, EmptyState, Icon, listContentStyle, Screen, SectionHeader, TabHeader } from '../../components';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { toAcademyDate, useDateFormatter, useToday } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
@@ -24,8 +13,9 @@ import { getMonth, sumStatusCounts } from '../batches/batchRules';
 import { batchRowStyle, BatchSummary, getDeliveryDetails } from '../batches/BatchSummary';
 import { MonthCalendar } from '../batches/MonthCalendar';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
+import { StatusCountBoxes } from '../batches/StatusCountBoxes';
 import { useMonthBatches } from '../batches/useMonthBatches';
-import { COUNTED_STATUSES, createHistoryMarks, getLatestBatches } from './historyRules';
+import { createHistoryMarks, getLatestBatches } from './historyRules';
 
 type LatestBatchesProps = { monthBatches: BatchResponse[]; today: string };
 
@@ -68,7 +58,7 @@ export function HistoryScreen(): ReactElement {
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
   const month = pickedMonth ?? getMonth(today);
   const { monthQuery, batchesByDate } = useMonthBatches(month);
-  const { refresh, refreshControl } = usePullToRefresh(monthQuery.refetch);
+  const { refresh, refreshControl } = usePullToRefresh([monthQuery]);
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   const totals = monthQuery.data && sumStatusCounts(monthQuery.data);
@@ -81,16 +71,7 @@ export function HistoryScreen(): ReactElement {
     >
       <ScrollView ref={scrollView} contentContainerStyle={listContentStyle} refreshControl={refreshControl}>
         <View style={styles.overview}>
-          <CountBoxRow>
-            {COUNTED_STATUSES.map((status) => (
-              <CountBox
-                key={status}
-                count={totals?.[status]}
-                label={t(`common.status.${status}`)}
-                tone={statusAppearance[status].tone}
-              />
-            ))}
-          </CountBoxRow>
+          <StatusCountBoxes counts={totals} scheduledLabel={t('common.status.scheduled')} />
           <MonthCalendar
             month={month}
             today={today}

@@ -2,11 +2,16 @@ import type { TFunction } from 'i18next';
 
 import type { BatchResponse, RecipientResponse } from '../../api/generated/types.gen';
 import { colors } from '../../theme';
-import { hasStarted, sortFailuresFirst, sumRecipientCounts, sumStatusCounts } from '../batches/batchRules';
+import {
+  COUNTED_STATUSES,
+  hasStarted,
+  sortFailuresFirst,
+  sumRecipientCounts,
+  sumStatusCounts,
+} from '../batches/batchRules';
 import type { DayMark } from '../batches/CalendarDay';
 
 const LATEST_BATCH_COUNT = 20;
-export const COUNTED_STATUSES = ['sent', 'failed', 'scheduled'] as const;
 export const DAY_FILTERS = ['all', ...COUNTED_STATUSES] as const;
 
 export type DayFilter = (typeof DAY_FILTERS)[number];

@@ -41,9 +41,7 @@ function searchRecipients(recipients: RecipientResponse[], query: string, t: TFu
 export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>): ReactElement {
   const { t } = useTranslation();
   const { batchQuery, recipientsQuery } = useBatchDetail(route.params.batchId);
-  const { refresh, refreshControl } = usePullToRefresh(() =>
-    Promise.all([batchQuery.refetch(), recipientsQuery.refetch()]),
-  );
+  const { refresh, refreshControl } = usePullToRefresh([batchQuery, recipientsQuery]);
   const [searchQuery, setSearchQuery] = useState('');
   const batch = batchQuery.data;
   const recipients = recipientsQuery.data;

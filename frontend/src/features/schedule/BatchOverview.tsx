@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
-import { Card, CountBox, CountBoxRow, Row, RowGroup } from '../../components';
+import { Card, Row, RowGroup } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { spacing } from '../../theme';
 import { getOriginalTime, hasStarted } from '../batches/batchRules';
+import { StatusCountBoxes } from '../batches/StatusCountBoxes';
 import { MessageBubble } from '../compose/MessageBubble';
 
 export function BatchOverview({ batch }: { batch: BatchResponse }): ReactElement {
@@ -37,11 +38,7 @@ export function BatchOverview({ batch }: { batch: BatchResponse }): ReactElement
         <Row icon="message-square" label={t('schedule.detail.type')} value={batch.type} />
       </RowGroup>
       {hasStarted(batch) && (
-        <CountBoxRow>
-          <CountBox count={batch.counts.sent} label={t('common.status.sent')} tone="success" />
-          <CountBox count={batch.counts.failed} label={t('common.status.failed')} tone="danger" />
-          <CountBox count={batch.counts.scheduled} label={t('schedule.detail.waiting')} tone="neutral" />
-        </CountBoxRow>
+        <StatusCountBoxes counts={batch.counts} scheduledLabel={t('schedule.detail.waiting')} />
       )}
     </View>
   );

@@ -61,7 +61,7 @@ export function ScheduleScreen(): ReactElement {
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const date = pickedDate ?? today;
   const { monthQuery, batchesByDate } = useMonthBatches(getMonth(date));
-  const { refresh, refreshControl } = usePullToRefresh(monthQuery.refetch);
+  const { refresh, refreshControl } = usePullToRefresh([monthQuery]);
   const list = useRef<FlashListRef<BatchResponse>>(null);
   useScrollToTop(list);
 
@@ -112,7 +112,7 @@ export function ScheduleScreen(): ReactElement {
             )}
             <SectionHeader
               title={formatLongDate(date)}
-              detail={marks.get(date)?.description}
+              detail={monthQuery.data && t('schedule.scheduledCount', { count: selectableBatches.length })}
               action={
                 selection.isSelecting && (
                   <SelectAllButton selection={selection} selectableBatches={selectableBatches} />

@@ -39,7 +39,7 @@ export const history: typeof english = {
       failed: '실패한 문자가 없어요',
       scheduled: '예약된 문자가 없어요',
     },
-    noResultsMessage: '이날의 다른 문자는 전체에서 볼 수 있어요.',
+    noResultsMessage: '다른 문자는 전체에서 볼 수 있어요.',
     showAll: '전체 보기',
     offlineRemainder: '오프라인 상태예요. 연결되면 나머지를 볼 수 있어요.',
     pageError: '나머지 목록을 불러오지 못했어요.',
@@ -70,6 +70,6 @@ export const history: typeof english = {
     unlisted: '학생 명단에 없어서 제외했어요: {{names}}',
     confirmedOnly: '받지 못한 {{count, number}}명에게만 재발송',
     includeUncertain_one: '그래도 재발송',
-    includeUncertain_other: '{{count, number}}명 모두 재발송',
+    includeUncertain_other: '그래도 {{count, number}}명에게 재발송',
   },
 };

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StatusCounts } from '../../api/generated/types.gen';
+import { CountBox, CountBoxRow, statusAppearance } from '../../components';
+import { COUNTED_STATUSES } from './batchRules';
+
+type Props = {
+  /** Undefined while the counts are unknown. */
+  counts: StatusCounts | undefined;
+  scheduledLabel: string;
+};
+
+export function StatusCountBoxes({ counts, scheduledLabel }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CountBoxRow>
+      {COUNTED_STATUSES.map((status) => (
+        <View key={status} style={styles.column}>
+          <CountBox
+            count={counts?.[status]}
+            label={status === 'scheduled' ? scheduledLabel : t(`common.status.${status}`)}
+            tone={statusAppearance[status].tone}
+          />
+        </View>
+      ))}
+    </CountBoxRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});
