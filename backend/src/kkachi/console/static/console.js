@@ -2,7 +2,8 @@
 const RESUBMIT_DELAY_MS = 3000;
 const SCROLL_MARGIN_PX = 48;
 
-const editedForms = new Set(document.querySelectorAll('form[data-unsaved-guard="edited"]'));
+// A refused form holds edits from the start.
+const editedForms = new Set(document.querySelectorAll('form[data-unsaved-guard]:has(.field-error)'));
 let lastSubmitTime = -Infinity;
 
 document.addEventListener('input', ({ target }) => {

@@ -7,7 +7,7 @@
 {% block content %}
   {{ ui.page_header(_("Closures"), _("No timetabled class meets on these days. Make-up sessions and scheduled texts still go ahead.")) }}
   <div class="columns even">
-    {% call forms.edit_form(form) %}
+    {% call forms.edit_form() %}
       <h2>{{ _("Close the academy") }}</h2>
       <div class="field-row">
         {{ forms.text_field(form, "first_date", _("First day"), type="date", min=today) }}

@@ -6,9 +6,9 @@
   <meta name="robots" content="noindex">
   <title>{% block title %}{% endblock %} · Kkachi</title>
   <link rel="icon" href="/admin/static/logo.svg">
-  <link rel="stylesheet" href="/admin/static/base.css">
-  <link rel="stylesheet" href="/admin/static/components.css">
-  <link rel="stylesheet" href="/admin/static/pages.css">
+  {% for name in ["base", "layout", "components", "forms", "tables", "pages"] %}
+    <link rel="stylesheet" href="/admin/static/{{ name }}.css">
+  {% endfor %}
   {% block head %}{% endblock %}
   <script type="module" src="/admin/static/console.js"></script>
 </head>

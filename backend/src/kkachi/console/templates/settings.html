@@ -8,7 +8,7 @@
   {{ ui.page_header(_("Settings"), _("Changes reach the staff's phones at once.")) }}
   <div class="columns">
     <div class="stack">
-      {% call forms.edit_form(form) %}
+      {% call forms.edit_form() %}
         <div>
           <h2>{{ _("Sending hours") }}</h2>
           <p class="caption">{{ _("A text outside these hours waits until they next begin. This also applies to texts already scheduled.") }}</p>

@@ -13,7 +13,7 @@
     {{ ui.page_header(heading, back_path="/admin/classes", back_label=_("Classes")) }}
   {% endif %}
   <div class="columns">
-    {% call forms.edit_form(form) %}
+    {% call forms.edit_form() %}
       {{ forms.text_field(form, "name", _("Class name")) }}
       <section class="section stack">
         <div>

@@ -7,9 +7,9 @@
 {%- endmacro %}
 
 {# A form that asks before its edits are abandoned. The server validates, so that errors are translated. #}
-{% macro edit_form(form, action="", class="card stack") %}
+{% macro edit_form(action="", class="card stack") %}
   <form class="{{ class }}" method="post" {{- {"action": action or none}|xmlattr }} novalidate autocomplete="off"
-        data-unsaved-guard="{{ 'edited' if form.errors }}">
+        data-unsaved-guard>
     {{ csrf_input() }}
     {{ caller() }}
   </form>

@@ -12,7 +12,7 @@
     {% if summary.has_left %}{{ status_pill("left", summary.leaving_time) }}{% endif %}
   </div>
   <div class="columns even">
-    {% call forms.edit_form(form) %}
+    {% call forms.edit_form() %}
       <div>
         <h2>{{ _("Correct this day") }}</h2>
         <p class="caption">{{ _("A correction is logged under your name. It sends no text and records no arrival or leaving time.") }}</p>

@@ -26,6 +26,7 @@
 {%- endmacro %}
 
 {% block title %}{{ _("Attendance register") }}{% endblock %}
+{% block head %}<link rel="stylesheet" href="/admin/static/register.css">{% endblock %}
 {% block content_class %}wide{% endblock %}
 
 {% block content %}
@@ -72,7 +73,9 @@
                   <a href="/admin/students/{{ row.student.id }}">{{ row.student.name }}</a>
                   <span class="caption">{{ row.class_names|join(", ") if row.student.active else _("Inactive") }}</span>
                 </th>
-                {% for total in row.totals.values() %}<td class="total {{ 'zero' if not total }}">{{ total }}</td>{% endfor %}
+                {% for total in row.totals.values() %}
+                  <td class="total {{ 'zero' if not total }}">{{ total }}</td>
+                {% endfor %}
                 {% for day in query.days %}
                   <td class="{{ 'day-off' if day in closed_days or day.weekday() >= 5 }}">{{ day_cell(row, day, day_labels[loop.index0]) }}</td>
                 {% endfor %}

@@ -7,14 +7,14 @@
 {% block content %}
   {{ ui.page_header(staff.display_name, staff.auth_user.username, "/admin/staff", _("Staff accounts")) }}
   <div class="columns">
-    {% call forms.edit_form(form, current_path) %}
+    {% call forms.edit_form(current_path) %}
       <h2>{{ _("Profile") }}</h2>
       {{ forms.text_field(form, "display_name", _("Name")) }}
       {% include "staff/role_field.html" %}
       <div class="row"><button class="button primary">{{ _("Save") }}</button></div>
     {% endcall %}
     <div class="stack">
-      {% call forms.edit_form(form, current_path ~ "/password") %}
+      {% call forms.edit_form(current_path ~ "/password") %}
         <h2>{{ _("Reset password") }}</h2>
         {# Tells a password manager whose password this is, so that it keeps the administrator's own. #}
         <input value="{{ staff.auth_user.username }}" autocomplete="username" hidden>

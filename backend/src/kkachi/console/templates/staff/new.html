@@ -6,7 +6,7 @@
 
 {% block content %}
   {{ ui.page_header(_("Issue account"), back_path="/admin/staff", back_label=_("Staff accounts")) }}
-  {% call forms.edit_form(form, class="card stack narrow") %}
+  {% call forms.edit_form(class="card stack narrow") %}
     {{ forms.text_field(form, "display_name", _("Name"), hint=_("Colleagues see it on attendance marks and texts.")) }}
     {{ forms.text_field(form, "username", _("Username"), hint=_("Upper and lower case are the same. It cannot be changed later."),
                         autocomplete="off", autocapitalize="none", spellcheck="false") }}

@@ -27,7 +27,7 @@
     {% endif %}
   {% endcall %}
   <div class="columns">
-    {% call forms.edit_form(form) %}
+    {% call forms.edit_form() %}
       {{ forms.text_field(form, "name", _("Student name"), hint=_("Texts use it in place of [Student].")) }}
 
       <section class="section stack">
