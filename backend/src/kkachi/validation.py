@@ -28,6 +28,7 @@ class ValueErrorCode(StrEnum):
     DUPLICATE_STUDENT = auto()
     CLASS_NAME_TAKEN = auto()
     DUPLICATE_SESSION = auto()
+    OVERLAPPING_CLOSURE = auto()
     PAST_DATE = auto()
     STALE_VERSION = auto()
 

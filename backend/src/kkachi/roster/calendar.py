@@ -7,6 +7,7 @@ from pydantic import BaseModel, ValidationInfo, field_validator
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from kkachi.academies.locking import lock_academy
 from kkachi.errors import ErrorCode, NotFoundError
 from kkachi.roster.classes import lock_class
 from kkachi.roster.models import AcademyClass, ClassSession, Closure
@@ -105,11 +106,21 @@ def list_closures(session: Session, *, academy_id: UUID, first_date: date) -> li
 
 def add_closure(session: Session, *, academy_id: UUID, closure: NewClosure, today: date) -> None:
     validate_upcoming_date(closure.first_date, today=today, field="first_date")
+    last_date = closure.last_date or closure.first_date
+    lock_academy(session, academy_id)
+    # With overlaps, removing one closure would not reopen its days.
+    for stored_closure in list_closures(session, academy_id=academy_id, first_date=closure.first_date):
+        if stored_closure.first_date <= last_date:
+            raise InvalidValueError(
+                ValueErrorCode.OVERLAPPING_CLOSURE,
+                f"The dates overlap those of closure_id={stored_closure.id}",
+                field="first_date",
+            )
     session.add(
         Closure(
             academy_id=academy_id,
             first_date=closure.first_date,
-            last_date=closure.last_date or closure.first_date,
+            last_date=last_date,
             reason=closure.reason,
         )
     )

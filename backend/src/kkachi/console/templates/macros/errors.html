@@ -32,6 +32,8 @@
     {{- _("Another class has this name.") -}}
   {% elif error.code == "duplicate_session" %}
     {{- _("The class already meets at this time.") -}}
+  {% elif error.code == "overlapping_closure" %}
+    {{- _("The academy is already closed on some of these days.") -}}
   {% elif error.code == "past_date" %}
     {{- _("Choose today or a later date.") -}}
   {% elif error.code == "stale_version" %}
