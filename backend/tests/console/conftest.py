@@ -13,3 +13,9 @@ def admin(factory):
 def console(app, factory, admin):
     with ConsoleClient(app, factory, admin) as client:
         yield client
+
+
+@pytest.fixture
+def freeze_clock(set_time):
+    """Monday, 11 January 2027, 15:00 in the academy's zone."""
+    set_time("2027-01-11T15:00:00+09:00")
