@@ -86,7 +86,7 @@ REQUEST_OPTIONS = {
     "POST /admin/classes/{class_id}/edit": {"data": {"name": "새 이름"}},
     "POST /admin/classes/{class_id}/students": {"data": {"student_ids": "$student_id"}},
     "POST /admin/classes/{class_id}/makeup": {"data": {"date": TODAY, "start_time": "10:00"}},
-    "POST /admin/closures": {"data": {"first_date": TODAY}},
+    "POST /admin/closures": {"data": {"first_date": "2027-02-01"}},
     "POST /admin/staff/new": {"data": ACCOUNT},
     "POST /admin/staff/{staff_id}": {"data": ACCOUNT},
     "POST /admin/staff/{staff_id}/password": {"data": ACCOUNT},
