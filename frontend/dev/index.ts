@@ -1,3 +1,5 @@
+import './browser.css';
+
 import Constants from 'expo-constants';
 import { LogBox, Platform } from 'react-native';
 
