@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../i18n/language';
@@ -47,17 +47,31 @@ export function CountBox({ count, label, tone, isSelected = false, onPress, test
   );
 }
 
-export function CountBoxRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+type RowProps = {
+  children: ReactNode;
+  /** Sizes each box by its label and wraps the row, for more boxes than fit at equal widths. */
+  isContentSized?: boolean;
+};
+
+export function CountBoxRow({ children, isContentSized = false }: RowProps): ReactElement {
+  const cellStyle = isContentSized ? styles.contentSizedCell : styles.equalCell;
+  return (
+    <View style={[styles.row, isContentSized && styles.contentSizedRow]}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  contentSizedRow: { flexWrap: 'wrap', gap: spacing.xs },
+  equalCell: { flex: 1 },
+  contentSizedCell: { flexGrow: 1 },
   box: {
+    minWidth: 47,
     flexGrow: 1,
-    minWidth: 46,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },

@@ -1,11 +1,11 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { IsPressIgnoredContext, Touchable } from './Touchable';
 
 const ACTION_WIDTH = 84;
 
@@ -31,6 +31,7 @@ export function SwipeAction({
   children,
 }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function runAction(): void {
     swipeable.current?.close();
@@ -62,9 +63,11 @@ export function SwipeAction({
       rightThreshold={mode === 'trigger' ? ACTION_WIDTH : undefined}
       renderRightActions={renderAction}
       onSwipeableWillOpen={mode === 'trigger' ? runAction : undefined}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
     >
-      {children}
+      <IsPressIgnoredContext value={isSwiped}>{children}</IsPressIgnoredContext>
     </Swipeable>
   );
 }

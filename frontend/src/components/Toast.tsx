@@ -46,8 +46,10 @@ export function hideToast(): void {
 }
 
 function Toast({ message, kind = 'info', action }: ToastOptions): ReactElement {
+  // A margin follows the inset while the toast is visible; the library reads `bottomOffset` only in `show`.
+  const inset = useInsetStore((state) => state.inset);
   return (
-    <View style={styles.toast} testID="toast">
+    <View style={[styles.toast, { marginBottom: inset }]} testID="toast">
       <Icon size={18} {...KIND_ICONS[kind]} />
       <Text variant="label" color={colors.textOnDark} style={styles.message}>
         {message}
@@ -71,10 +73,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const inset = useInsetStore((state) => state.inset);
-  return (
-    <ToastMessage config={TOAST_CONFIG} type="app" position="bottom" bottomOffset={inset + spacing.md} />
-  );
+  return <ToastMessage config={TOAST_CONFIG} type="app" position="bottom" bottomOffset={spacing.md} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,8 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+/** True inside a swiped row, where releasing the swipe must not also press the row. */
+export const IsPressIgnoredContext = createContext(false);
 
 type Props = Omit<PressableProps, 'style'> & {
   /** `scale` suits shapes with their own background; `dim` suits bare text, icons and rows. */
@@ -7,10 +10,12 @@ type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Touchable({ feedback = 'scale', style, ...pressableProps }: Props): ReactElement {
+export function Touchable({ feedback = 'scale', style, onPress, ...pressableProps }: Props): ReactElement {
+  const isPressIgnored = use(IsPressIgnoredContext);
   return (
     <Pressable
       role="button"
+      onPress={isPressIgnored ? undefined : onPress}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
       {...pressableProps}
     />

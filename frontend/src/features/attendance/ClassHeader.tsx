@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingBottom: spacing.xs,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, marginRight: spacing.sm },
 });

@@ -13,6 +13,7 @@ export function MessageGuardiansButton({ date, status, studentIds }: Props): Rea
   return (
     <Button
       variant="secondary"
+      size="small"
       icon="message-square"
       label={t(`attendance.messageGuardians.${status}`, { count: studentIds.length })}
       onPress={() => void openAttendanceNotice({ studentIds, status, date })}

@@ -19,7 +19,7 @@ export function StatusCounts({ date, students, selectedStatus, onSelect }: Props
   const { t } = useTranslation();
   const statuses = useDisplayedStatuses(date);
   return (
-    <CountBoxRow>
+    <CountBoxRow isContentSized>
       {ATTENDANCE_STATUSES.map((status) => (
         <CountBox
           key={status}

@@ -46,6 +46,7 @@ export const StudentCard = memo(function StudentCard({
   const nextStatus = getLikelyNextStatus(status);
   const swipeStatus = nextStatus ?? 'left';
   const swipeLabel = t(`common.status.${swipeStatus}`);
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_AVATAR;
   const isPillInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_PILL;
   const classLabel = className || t('attendance.noClass');
   const timeSuffix = changedAt === null ? '' : ` · ${formatTime(changedAt)}`;
@@ -73,9 +74,7 @@ export const StudentCard = memo(function StudentCard({
           style={[cardStyle, styles.card]}
           testID="student-card"
         >
-          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
-            <Avatar name={student.name} tone={statusAppearance[status].tone} />
-          )}
+          {!isCompact && <Avatar name={student.name} tone={statusAppearance[status].tone} />}
           <View style={styles.texts}>
             {/* A middle ellipsis keeps the digits that tell namesakes apart. */}
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
@@ -93,7 +92,7 @@ export const StudentCard = memo(function StudentCard({
           </View>
           <View style={styles.trailing}>
             {isPillInline && <StatusPill status={status} />}
-            <View style={styles.chevron}>
+            <View style={[styles.chevron, isCompact && styles.compactChevron]}>
               <Icon name="chevron-down" color={colors.brand} />
             </View>
           </View>
@@ -126,4 +125,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.brandTint,
   },
+  compactChevron: { width: 28 },
 });

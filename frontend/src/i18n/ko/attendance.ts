@@ -7,7 +7,7 @@ export const attendance: typeof english = {
   noClass: '반 없음',
   changeStatus: '출결 상태를 선택해요',
   section: {
-    detail: '{{time}} · {{total}}명 중 {{present}}명 등원 중',
+    detail: '{{time}} · 현재 {{present}}/{{total}}명',
     arrived: '모두 등원',
     left: '모두 하원',
     actionLabel: '{{className}} {{action}}',
