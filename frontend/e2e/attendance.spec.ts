@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAcademy, signInToApi, type AcademyDescription } from './support/academy';
 import { API_URL } from './support/environment';
 import { expect, signIn, test } from './support/fixtures';
+import { swipeLeft } from './support/touch';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -34,14 +35,6 @@ async function saveStatus(page: Page, cardLabel: string, statusLabel: string) {
 /** Without the WebSocket, the page keeps showing what it last fetched. */
 async function blockLiveEvents(page: Page) {
   await page.routeWebSocket(/\/events$/, () => undefined);
-}
-
-async function swipeCardLeft(page: Page, cardLabel: string) {
-  const { x, y, width, height } = (await getButton(page, cardLabel).boundingBox())!;
-  await page.mouse.move(x + width * 0.8, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width * 0.3, y + height / 2, { steps: 10 });
-  await page.mouse.up();
 }
 
 test('acceptance check 2: choosing Arrived changes the badge and the count, also on another device after a refresh', async ({
@@ -145,7 +138,7 @@ test('Mark all arrived keeps a colleague’s mark that this device has not seen'
 test('a swipe marks a student arrived without opening the sheet', async ({ page, request }) => {
   await signIn(page, await createAcademy(request, MATH_CLASS));
 
-  await swipeCardLeft(page, 'Minji, Not present');
+  await swipeLeft(page, getButton(page, 'Minji, Not present'));
 
   await expect(getButton(page, 'Minji, Arrived')).toBeVisible();
   await expect(page.getByTestId('status-sheet')).toBeHidden();

@@ -94,6 +94,6 @@ export function getCardLabels(): string[] {
 }
 
 export async function pullToRefresh() {
-  act(() => screen.getByTestId('attendance-list').props.refreshControl.props.onRefresh());
+  act(() => void screen.getByTestId('attendance-list').props.refreshControl.props.onRefresh());
   await advanceTime(0);
 }

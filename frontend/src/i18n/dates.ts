@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -31,29 +32,50 @@ const FORMATS = {
   ko: { locale: ko, longDate: 'M월 d일 EEEE', shortDate: 'M월 d일 (EEE)', month: 'yyyy년 M월' },
 };
 
-/** A calendar date becomes midnight of that day at `utcOffset`. */
-export function toAcademyTime(date: DateInput, utcOffset: string): TZDate {
+function toInstant(date: DateInput, utcOffset: string): Date {
   const isCalendarDate = typeof date === 'string' && CALENDAR_DATE_PATTERN.test(date);
-  return new TZDate(new Date(isCalendarDate ? `${date}T00:00:00${utcOffset}` : date), utcOffset);
+  return new Date(isCalendarDate ? `${date}T00:00:00${utcOffset}` : date);
+}
+
+/** For date arithmetic. A calendar date becomes midnight of that day at `utcOffset`. */
+export function toAcademyTime(date: DateInput, utcOffset: string): TZDate {
+  return new TZDate(toInstant(date, utcOffset), utcOffset);
+}
+
+/**
+ * Returns the time at `utcOffset` as YYYY-MM-DDTHH:mm. TZDate is too slow for list rows: where Intl rejects
+ * a fixed offset, it throws and catches several errors per call.
+ */
+function toLocalTimestamp(date: DateInput, utcOffset: string): string {
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${utcOffset}`);
+  return new Date(toInstant(date, utcOffset).getTime() + offsetMs).toISOString().slice(0, 16);
 }
 
 export function toAcademyDate(date: DateInput, utcOffset: string): string {
-  return format(toAcademyTime(date, utcOffset), 'yyyy-MM-dd');
+  return toLocalTimestamp(date, utcOffset).slice(0, 10);
 }
 
 export function createDateFormatter(language: Language, utcOffset: string): DateFormatter {
   const { locale, longDate, shortDate, month } = FORMATS[language];
 
+  // date-fns formats in the phone's zone, where noon exists on every day, daylight saving or not.
   function bindPattern(pattern: string): (date: DateInput) => string {
-    return (date) => format(toAcademyTime(date, utcOffset), pattern, { locale });
+    return (date) => format(parseISO(`${toAcademyDate(date, utcOffset)}T12:00`), pattern, { locale });
   }
 
+  function formatTime(date: DateInput): string {
+    return toLocalTimestamp(date, utcOffset).slice(11);
+  }
+
+  const formatShortDate = bindPattern(shortDate);
+  const formatShortWeekday = bindPattern('EEE');
+
   return {
-    formatTime: bindPattern('HH:mm'),
+    formatTime,
     formatLongDate: bindPattern(longDate),
-    formatShortDate: bindPattern(shortDate),
-    formatDateTime: bindPattern(`${shortDate} · HH:mm`),
-    formatWeekdayTime: bindPattern('EEE HH:mm'),
+    formatShortDate,
+    formatDateTime: (date) => `${formatShortDate(date)} · ${formatTime(date)}`,
+    formatWeekdayTime: (date) => `${formatShortWeekday(date)} ${formatTime(date)}`,
     formatWeekday: bindPattern('EEEE'),
     formatMonth: bindPattern(month),
     weekdayLabels: ([0, 1, 2, 3, 4, 5, 6] as const).map((day) =>

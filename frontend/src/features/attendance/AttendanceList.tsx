@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ensureOnline } from '../../api/connection';
 import { Screen, SearchField, SegmentedControl } from '../../components';
-import { colors, sizes, spacing } from '../../theme';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { sizes, spacing } from '../../theme';
 import { ClassHeader } from './ClassHeader';
 import { EmptyList } from './EmptyList';
 import { HomeHeader, HomeOfflineBanner } from './HomeHeader';
@@ -29,7 +29,7 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
   const { date } = context;
   const { roster, error, refetch } = useRoster(date);
   const { criteria, updateCriteria, rows, filteredIds } = useListView(date, roster);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refresh, refreshControl } = usePullToRefresh(() => refetch().then(() => updateCriteria({})));
   const list = useRef<FlashListRef<ListRow>>(null);
   useScrollToTop(list);
 
@@ -47,14 +47,6 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
       ),
     [context, onOpenStudent],
   );
-
-  async function refreshList(): Promise<void> {
-    if (!ensureOnline()) return;
-    setIsRefreshing(true);
-    await refetch();
-    updateCriteria({});
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen
@@ -79,14 +71,7 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refreshList()}
-            colors={[colors.action]}
-            tintColor={colors.action}
-          />
-        }
+        refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>
             <StatusCounts
@@ -113,7 +98,7 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
             error={error}
             criteria={criteria}
             updateCriteria={updateCriteria}
-            onRetry={() => void refreshList()}
+            onRetry={refresh}
           />
         }
         testID="attendance-list"
