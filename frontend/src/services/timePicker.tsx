@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Row, RowGroup } from '../components';
 import { useDateFormatter } from '../i18n/dates';
@@ -26,7 +26,8 @@ function IosPicker({ zone, onChange, ...pickerProps }: TimePickerProps): ReactEl
   return (
     <DateTimePicker
       {...pickerProps}
-      display="spinner"
+      display={pickerProps.mode === 'date' ? 'compact' : 'spinner'}
+      style={pickerProps.mode === 'date' ? styles.compactPicker : styles.spinnerPicker}
       locale={language}
       themeVariant="light"
       timeZoneName={zone.timezone}
@@ -73,3 +74,8 @@ function AndroidPicker({ mode, zone, onChange, ...pickerProps }: TimePickerProps
 export const deviceTimePicker: TimePickerService = {
   Picker: Platform.OS === 'ios' ? IosPicker : AndroidPicker,
 };
+
+const styles = StyleSheet.create({
+  compactPicker: { alignSelf: 'flex-start' },
+  spinnerPicker: { alignSelf: 'center' },
+});

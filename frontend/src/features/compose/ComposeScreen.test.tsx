@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildAddressee } from '../../../dev/testing/builders';
 import { getBodyInput, renderCompose } from '../../../dev/testing/compose';
@@ -43,6 +44,18 @@ describe('byte counter', () => {
 });
 
 describe('editor', () => {
+  it('moves the byte counter out of the scrolling content while the keyboard is open', async () => {
+    const mockKeyboardState = jest.mocked(useKeyboardState);
+    const defaultImplementation = mockKeyboardState.getMockImplementation();
+    mockKeyboardState.mockReturnValue(true);
+
+    await renderCompose();
+    mockKeyboardState.mockImplementation(defaultImplementation);
+
+    expect(screen.getByLabelText('0 of 90 bytes')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('compose-content')).queryByLabelText('0 of 90 bytes')).toBeNull();
+  });
+
   it('offers a title once the message becomes an LMS', async () => {
     await renderCompose({ draft: { body: 'a'.repeat(90) } });
     expect(screen.queryByLabelText('Title')).toBeNull();

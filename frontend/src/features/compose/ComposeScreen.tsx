@@ -115,6 +115,7 @@ export function ComposeScreen(): ReactElement {
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         onLayout={scrollToFocusedEditor}
+        testID="compose-content"
         contentContainerStyle={[listContentStyle, styles.content]}
       >
         <RecipientBar />

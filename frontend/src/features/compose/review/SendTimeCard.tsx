@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BatchPreviewResponse } from '../../../api/generated/types.gen';
 import { Card, IconBadge, Notice, Text, TextButton } from '../../../components';
@@ -8,10 +8,14 @@ import { useDateFormatter } from '../../../i18n/dates';
 import { useAcademy } from '../../../session/account';
 import { colors, spacing } from '../../../theme';
 
+/** In a narrower window the icon would wrap the date and time. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 type Props = { preview: BatchPreviewResponse; isSendNow: boolean; onChange: () => void; disabled: boolean };
 
 export function SendTimeCard({ preview, isSendNow, onChange, disabled }: Props): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const academy = useAcademy();
   const { formatDateTime, formatWeekday, formatTime } = useDateFormatter(academy.utcOffset);
   const { requestedAt, scheduledAt, adjustmentReason } = preview;
@@ -19,7 +23,9 @@ export function SendTimeCard({ preview, isSendNow, onChange, disabled }: Props):
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconBadge icon={requestedAt ? 'clock' : 'send'} shape="square" />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <IconBadge icon={requestedAt ? 'clock' : 'send'} shape="square" />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" isTabular>
             {requestedAt ? formatDateTime(scheduledAt) : t('compose.review.now')}
