@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAcademy, listReceivedTexts } from './support/academy';
+import { openReview, pressButton, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
 
 const SIBLINGS = {
@@ -11,20 +12,10 @@ const SIBLINGS = {
   ],
 };
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function selectGuardians(page: Page, checkboxName: RegExp, confirmLabel: string) {
-  await getButton(page, 'Guardians').click();
-  await page.getByRole('checkbox', { name: checkboxName }).click();
-  await getButton(page, confirmLabel).click();
-}
-
-async function sendGreeting(page: Page) {
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Hello [Student] parent');
-  await getButton(page, 'Send now').click();
-  await getButton(page, 'Send to 1 recipient').click();
+async function toggleStudent(page: Page, name: string, confirmLabel: string) {
+  await pressButton(page, 'Guardians');
+  await page.getByRole('checkbox', { name: new RegExp(`^${name},`) }).click();
+  await pressButton(page, confirmLabel);
 }
 
 test('acceptance check 10: a contacts denial is explained, and guardian and manual entry still work', async ({
@@ -35,27 +26,27 @@ test('acceptance check 10: a contacts denial is explained, and guardian and manu
   await openTab(page, 'Compose');
   await page.evaluate(() => window.fakes.contacts.setPromptAnswer('denied'));
 
-  await getButton(page, 'Contacts').click();
+  await pressButton(page, 'Contacts');
   await expect(page.getByText('Contacts access is off')).toBeVisible();
-  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
 
-  await selectGuardians(page, /^Minji,/, 'Add 1 guardian');
-  await getButton(page, 'Number').click();
+  await toggleStudent(page, 'Minji', 'Add 1 guardian');
+  await pressButton(page, 'Number');
   await page.getByLabel('Mobile number').fill('010-5550-0142');
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add');
 
-  await expect(getButton(page, 'Remove Minji’s Mom')).toBeVisible();
-  await expect(getButton(page, 'Remove 010-5550-0142')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove Minji’s Mom' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove 010-5550-0142' })).toBeVisible();
 });
 
 test.describe('siblings with one number', () => {
   test('get one text that names both', async ({ page, request }) => {
     const academy = await createAcademy(request, SIBLINGS);
     await signIn(page, academy);
-    await openTab(page, 'Compose');
+    await writeToClass(page, 'Math A', 'Hello [Student] parent');
 
-    await selectGuardians(page, /^Math A,/, 'Add 1 guardian');
-    await sendGreeting(page);
+    const confirmButton = await openReview(page);
+    await confirmButton.click();
 
     await expect
       .poll(() => listReceivedTexts(request, academy))
@@ -65,11 +56,11 @@ test.describe('siblings with one number', () => {
   test('get a text that names only the one who stays selected', async ({ page, request }) => {
     const academy = await createAcademy(request, SIBLINGS);
     await signIn(page, academy);
-    await openTab(page, 'Compose');
-    await selectGuardians(page, /^Math A,/, 'Add 1 guardian');
+    await writeToClass(page, 'Math A', 'Hello [Student] parent');
 
-    await selectGuardians(page, /^Minji,/, 'Update recipients');
-    await sendGreeting(page);
+    await toggleStudent(page, 'Minji', 'Update recipients');
+    const confirmButton = await openReview(page);
+    await confirmButton.click();
 
     await expect
       .poll(() => listReceivedTexts(request, academy))
