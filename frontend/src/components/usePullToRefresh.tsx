@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
@@ -6,21 +5,21 @@ import { ensureOnline, useIsOnline } from '../api/connection';
 import { showErrorToast } from '../api/errors';
 import { colors } from '../theme';
 
-type PullToRefresh = { refresh: () => Promise<void>; refreshControl: ReactElement<RefreshControlProps> };
+export type PullToRefresh = {
+  refresh: () => Promise<void>;
+  refreshControl: ReactElement<RefreshControlProps>;
+};
 
-/** The spinner shows only for a refresh that the user starts, never for a background refetch. */
-export function usePullToRefresh(queries: Pick<UseQueryResult, 'refetch'>[]): PullToRefresh {
+/** Shows a spinner only for a refresh that the user starts, and a toast if `refetch` rejects. */
+export function usePullToRefresh(refetch: () => Promise<unknown>): PullToRefresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
 
   async function refresh(): Promise<void> {
     if (!ensureOnline()) return;
     setIsRefreshing(true);
-    const results = await Promise.all(queries.map((query) => query.refetch()));
+    await refetch().catch((error: unknown) => showErrorToast(error, refresh));
     setIsRefreshing(false);
-    // A query without data shows its own error state.
-    const failedResult = results.find((result) => result.isRefetchError);
-    if (failedResult) showErrorToast(failedResult.error, refresh);
   }
 
   return {

@@ -10,7 +10,7 @@ import { useAcademy } from '../../session/account';
 import { colors, spacing, tones } from '../../theme';
 import { getFirstLine } from './batchRules';
 
-export type BatchDetail = { text: string; isFailure?: boolean };
+type BatchDetail = { text: string; isFailure?: boolean };
 
 export function getDeliveryDetails({ counts }: BatchResponse, t: TFunction): BatchDetail[] {
   return [
@@ -20,9 +20,9 @@ export function getDeliveryDetails({ counts }: BatchResponse, t: TFunction): Bat
   ].filter(({ count }) => count > 0);
 }
 
-export function BatchDetails({ details }: { details: readonly BatchDetail[] }): ReactElement {
+function BatchDetails({ details }: { details: readonly BatchDetail[] }): ReactElement {
   return (
-    <Text variant="caption" color={colors.textTertiary} isTabular>
+    <Text variant="caption" color={colors.textTertiary} isTabular style={styles.details}>
       {details.map(({ text, isFailure }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
@@ -42,10 +42,10 @@ export function BatchStatePill({ state }: Pick<BatchResponse, 'state'>): ReactEl
   return <StatusPill status={state} />;
 }
 
-type Props = { batch: BatchResponse; details: readonly BatchDetail[] };
+type Props = { batch: BatchResponse; details: readonly BatchDetail[]; pill?: ReactElement };
 
 /** The time, first line and details of a batch, for a parent with `batchRowStyle`. */
-export function BatchSummary({ batch, details }: Props): ReactElement {
+export function BatchSummary({ batch, details, pill }: Props): ReactElement {
   const { formatTime } = useDateFormatter(useAcademy().utcOffset);
   const isCancelled = batch.state === 'cancelled';
   return (
@@ -57,7 +57,10 @@ export function BatchSummary({ batch, details }: Props): ReactElement {
         <Text variant="bodyStrong" color={isCancelled ? colors.textTertiary : undefined} numberOfLines={1}>
           {getFirstLine(batch)}
         </Text>
-        <BatchDetails details={details} />
+        <View style={styles.detailLine}>
+          <BatchDetails details={details} />
+          {pill}
+        </View>
       </View>
     </>
   );
@@ -65,6 +68,14 @@ export function BatchSummary({ batch, details }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  details: { flexShrink: 1 },
   texts: { flex: 1, gap: 2 },
 });
 

@@ -11,6 +11,7 @@ import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
 import { getMonth } from './batchRules';
 import { CalendarDay, CalendarDaysContext, type CalendarDays } from './CalendarDay';
+import { useIsCompact } from './useIsCompact';
 
 const CALENDAR_THEME = { calendarBackground: colors.cardBackground, weekVerticalMargin: 0 };
 
@@ -44,6 +45,7 @@ export function MonthCalendar({ month, onMonthChange, ...days }: Props): ReactEl
   const { t } = useTranslation();
   const { utcOffset } = useAcademy();
   const { formatMonth } = useDateFormatter(utcOffset);
+  const isCompact = useIsCompact();
   const firstDate = `${month}-01`;
   const currentMonth = getMonth(days.today);
 
@@ -58,7 +60,7 @@ export function MonthCalendar({ month, onMonthChange, ...days }: Props): ReactEl
         <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.month}>
           {formatMonth(firstDate)}
         </Text>
-        {month !== currentMonth && (
+        {month !== currentMonth && !isCompact && (
           <TextButton label={t('history.calendar.today')} onPress={() => onMonthChange(currentMonth)} />
         )}
         <View style={styles.arrows}>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RecipientResponse, RecipientSource } from '../../api/generated/types.gen';
 import {
@@ -16,19 +16,18 @@ import { formatPhone } from '../../rules/phone';
 import { colors, radii, spacing, tones } from '../../theme';
 import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
 import { isOutcomeUncertain } from './batchRules';
+import { useIsCompact } from './useIsCompact';
 
 const SOURCE_ICONS: Record<RecipientSource, IconName> = {
   guardian: 'users',
   contact: 'book',
   manual: 'hash',
 };
-// Below this width, in points at the user's font scale, the icon would crowd out the name.
-const MIN_WIDTH_WITH_ICON = 350;
 
 /** The name, number, source, status and failure reason of a recipient. */
 export function RecipientSummary({ recipient }: { recipient: RecipientResponse }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const label = formatRecipientLabel(recipient, t);
   const phone = formatPhone(recipient.phone);
   const source = t(`recipients.source.${recipient.source}`);
@@ -36,7 +35,7 @@ export function RecipientSummary({ recipient }: { recipient: RecipientResponse }
 
   return (
     <View style={styles.summary}>
-      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+      {!isCompact && (
         <IconBadge
           icon={SOURCE_ICONS[recipient.source]}
           tone={recipient.failReason ? failureTone : 'neutral'}

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/connection';
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { listContentStyle, Notice, SkeletonList } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { QueryFallback } from '../batches/QueryStates';
 import { RecipientRow } from '../batches/RecipientRow';
 import { RecipientSheet, useRecipientSheet } from '../batches/RecipientSheet';
 import { ResendSheet } from '../batches/ResendSheet';
 import { useResend } from '../batches/useResend';
+import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { BatchGroupHeader } from './BatchGroupHeader';
 import { buildDayListItems, countByFilter, type DayFilter, type DayListItem } from './historyRules';
 import { useDayRecipients } from './useDayRecipients';
@@ -44,7 +44,7 @@ type Props = {
 
 export function DayRecipientList({ date, filter, batches, monthQuery, emptyState }: Props): ReactElement {
   const { recipients, pagesQuery, setFirstVisibleRecipient } = useDayRecipients(date, filter);
-  const { refresh, refreshControl } = usePullToRefresh([monthQuery, pagesQuery]);
+  const { refresh, refreshControl } = useQueryRefresh([monthQuery, pagesQuery]);
   const { openRecipient, ...sheet } = useRecipientSheet(recipients ?? []);
   const { startResend, pendingBatchId, sheetProps } = useResend();
   const expectedCount = countByFilter(batches)[filter];

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { BackHeader, Chip, ChipRow, EmptyState, Screen } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useDateFormatter } from '../../i18n/dates';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAcademy } from '../../session/account';
@@ -12,6 +11,7 @@ import { spacing } from '../../theme';
 import { getMonth } from '../batches/batchRules';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { useMonthBatches } from '../batches/useMonthBatches';
+import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { DayRecipientList } from './DayRecipientList';
 import { countByFilter, DAY_FILTERS, type DayFilter } from './historyRules';
 
@@ -40,7 +40,7 @@ export function HistoryDetailScreen({ route }: RootScreenProps<'HistoryDetail'>)
   const { t } = useTranslation();
   const { formatLongDate } = useDateFormatter(useAcademy().utcOffset);
   const { monthQuery, batchesByDate } = useMonthBatches(getMonth(date));
-  const { refresh } = usePullToRefresh([monthQuery]);
+  const { refresh } = useQueryRefresh([monthQuery]);
   const [filter, setFilter] = useState<DayFilter>('all');
   const batches = batchesByDate.get(date) ?? NO_BATCHES;
   const counts = countByFilter(batches);

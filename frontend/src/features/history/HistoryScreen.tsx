@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { Card, EmptyState, Icon, listContentStyle, Screen, SectionHeader, TabHeader } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { toAcademyDate, useDateFormatter, useToday } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
@@ -15,6 +14,7 @@ import { MonthCalendar } from '../batches/MonthCalendar';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { StatusCountBoxes } from '../batches/StatusCountBoxes';
 import { useMonthBatches } from '../batches/useMonthBatches';
+import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { createHistoryMarks, getLatestBatches } from './historyRules';
 
 type LatestBatchesProps = { monthBatches: BatchResponse[]; today: string };
@@ -58,7 +58,7 @@ export function HistoryScreen(): ReactElement {
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
   const month = pickedMonth ?? getMonth(today);
   const { monthQuery, batchesByDate } = useMonthBatches(month);
-  const { refresh, refreshControl } = usePullToRefresh([monthQuery]);
+  const { refresh, refreshControl } = useQueryRefresh([monthQuery]);
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   const totals = monthQuery.data && sumStatusCounts(monthQuery.data);

@@ -29,7 +29,7 @@ it('shows the message and its recipients', async () => {
 it('cancels a scheduled batch after confirmation', async () => {
   const { user } = await renderBatch({ state: 'scheduled', scheduledAt: TONIGHT });
 
-  await pressButton(user, 'Cancel message');
+  await pressButton(user, 'Cancel send');
   await pressButton(user, 'Cancel message', 'confirm-dialog');
 
   expect(screen.getByTestId('recipient-row')).toHaveTextContent(/Cancelled/);
@@ -37,7 +37,7 @@ it('cancels a scheduled batch after confirmation', async () => {
 
 it('says that it is too late when the batch started before the cancel', async () => {
   const { user, batch } = await renderBatch({ state: 'scheduled', scheduledAt: TONIGHT });
-  await pressButton(user, 'Cancel message');
+  await pressButton(user, 'Cancel send');
   batch.state = 'sending';
 
   await pressButton(user, 'Cancel message', 'confirm-dialog');
@@ -48,7 +48,7 @@ it('says that it is too late when the batch started before the cancel', async ()
 it.each(['sending', 'done', 'cancelled'] as const)('offers no cancel for state=%s', async (state) => {
   await renderBatch({ state });
 
-  expect(screen.queryByRole('button', { name: 'Cancel message' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancel send' })).toBeNull();
 });
 
 it.each(['hajun', '0177', '5550-0177'])('finds a recipient by "%s"', async (query) => {

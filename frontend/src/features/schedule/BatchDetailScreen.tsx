@@ -13,7 +13,6 @@ import {
   SearchField,
   SectionHeader,
 } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createNameMatcher } from '../../rules/nameSearch';
 import { formatPhone } from '../../rules/phone';
@@ -22,6 +21,7 @@ import { BatchStatePill } from '../batches/BatchSummary';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { RecipientRow } from '../batches/RecipientRow';
 import { RecipientSheet, useRecipientSheet } from '../batches/RecipientSheet';
+import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
 import { BatchActions } from './BatchActions';
 import { BatchOverview } from './BatchOverview';
@@ -41,7 +41,7 @@ function searchRecipients(recipients: RecipientResponse[], query: string, t: TFu
 export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>): ReactElement {
   const { t } = useTranslation();
   const { batchQuery, recipientsQuery } = useBatchDetail(route.params.batchId);
-  const { refresh, refreshControl } = usePullToRefresh([batchQuery, recipientsQuery]);
+  const { refresh, refreshControl } = useQueryRefresh([batchQuery, recipientsQuery]);
   const [searchQuery, setSearchQuery] = useState('');
   const batch = batchQuery.data;
   const recipients = recipientsQuery.data;

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { Button, listContentStyle, Screen, SectionHeader, TabHeader, TextButton } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useDateFormatter, useToday } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { getMonth, isCancellable } from '../batches/batchRules';
 import { MonthCalendar } from '../batches/MonthCalendar';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { useMonthBatches } from '../batches/useMonthBatches';
+import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { CancelSummarySheet } from './CancelSummarySheet';
 import { EmptyDay } from './EmptyDay';
 import { ScheduledBatchCard } from './ScheduledBatchCard';
@@ -61,7 +61,7 @@ export function ScheduleScreen(): ReactElement {
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const date = pickedDate ?? today;
   const { monthQuery, batchesByDate } = useMonthBatches(getMonth(date));
-  const { refresh, refreshControl } = usePullToRefresh([monthQuery]);
+  const { refresh, refreshControl } = useQueryRefresh([monthQuery]);
   const list = useRef<FlashListRef<BatchResponse>>(null);
   useScrollToTop(list);
 

@@ -19,8 +19,9 @@ export function ScheduledBatchCard({ batch, selection, onCancel }: Props): React
   const navigation = useNavigation();
   const { formatWeekdayTime } = useDateFormatter(useAcademy().utcOffset);
   const originalTime = getOriginalTime(batch);
+  const recipientDetail = { text: t('history.batch.recipientCount', { count: batch.recipientCount }) };
   const details = [
-    { text: t('history.batch.recipientCount', { count: batch.recipientCount }) },
+    recipientDetail,
     { text: originalTime ? t('schedule.movedFrom', { time: formatWeekdayTime(originalTime) }) : batch.type },
   ];
   const summary = <BatchSummary batch={batch} details={details} />;
@@ -36,8 +37,11 @@ export function ScheduledBatchCard({ batch, selection, onCancel }: Props): React
         onPress={openBatch}
         style={[cardStyle, batchRowStyle, styles.spacing]}
       >
-        {summary}
-        <BatchStatePill state={batch.state} />
+        <BatchSummary
+          batch={batch}
+          details={[recipientDetail]}
+          pill={<BatchStatePill state={batch.state} />}
+        />
       </Touchable>
     );
   }

@@ -13,7 +13,7 @@ export const schedule = {
   },
   cancel: {
     swipe: 'Cancel',
-    single: 'Cancel message',
+    single: 'Cancel send',
     selected: 'Cancel selected',
     title_one: 'Cancel this message?',
     title_other: 'Cancel {{count, number}} messages?',
