@@ -181,6 +181,12 @@ def test_rows_for_each_parent_update_one_stored_student(importer):
     assert [student.class_names for student in importer.list_students()] == [["수학 A", "영어 B"]]
 
 
+def test_a_further_row_without_a_number_does_not_duplicate_a_stored_student(importer):
+    importer.import_rows("한서윤,수학 A/영어 B,010-5550-1001,,")
+
+    assert importer.preview_rows("한서윤,수학 A,010-5550-1001,,", "한서윤,영어 B,,,").is_empty
+
+
 def test_import_keeps_a_personal_name_that_the_file_lacks(importer):
     importer.import_rows("한서윤,010-5550-1001,문가영", header="이름,보호자연락처,보호자명")
 

@@ -69,16 +69,17 @@ def match_entries(entries: list[StudentEntry], students: list[StoredStudent]) ->
         for entry in entries
     ]
     matched_ids: set[UUID] = {student_id for matches in phone_matches_by_entry for student_id in matches}
-    unmatched_students_by_name_key = {
-        name_key: [student for student in namesakes if student.id not in matched_ids]
-        for name_key, namesakes in students_by_name_key.items()
-    }
-    return [
-        match_by_phone(entry, list(phone_matches.values()))
-        if phone_matches
-        else match_by_name(entry, unmatched_students_by_name_key.get(build_name_key(entry.name), []))
-        for entry, phone_matches in zip(entries, phone_matches_by_entry, strict=True)
-    ]
+    matches = []
+    for entry, phone_matches in zip(entries, phone_matches_by_entry, strict=True):
+        if phone_matches:
+            matches.append(match_by_phone(entry, list(phone_matches.values())))
+            continue
+        namesakes = students_by_name_key[build_name_key(entry.name)]
+        # An entry without a number can be a further class of a student whom another entry matched.
+        if entry.guardians:
+            namesakes = [student for student in namesakes if student.id not in matched_ids]
+        matches.append(match_by_name(entry, namesakes))
+    return matches
 
 
 def match_by_phone(entry: StudentEntry, candidates: list[StoredStudent]) -> Choice | Question:

@@ -70,7 +70,11 @@
               <th scope="row">
                 <label for="{{ name }}">{{ ui.pill(column.letter, "brand") }} {{ column.header }}</label>
               </th>
-              <td class="muted">{{ column.samples|map("truncate", 40, true, "…")|join(" · ") or "–" }}</td>
+              <td class="muted">
+                {% for sample in column.samples %}
+                  <span class="sample">{{ sample|truncate(40, true, "…") }}{{ " ·" if not loop.last }}</span>
+                {% else %}–{% endfor %}
+              </td>
               <td class="role-cell">
                 <div class="field">
                   <select class="input {{ 'unused' if column.role in dict(unused_roles) }}" id="{{ name }}" name="{{ name }}"

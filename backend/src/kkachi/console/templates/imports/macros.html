@@ -39,7 +39,7 @@
         <table class="table stacked import-table">
           <thead>
             <tr>
-              <th class="row-cell">{{ _("Row") }}</th>
+              <th class="row-cell">{{ _("In the file") }}</th>
               <th class="name-cell">{{ _("Student’s name") }}</th>
               {% for header in headers %}<th>{{ header }}</th>{% endfor %}
             </tr>
@@ -54,7 +54,8 @@
 {% endmacro %}
 
 {% macro leading_cells(row_numbers, name) -%}
-  <td class="row-cell caption">{{ row_numbers|join(", ") }}</td><th scope="row">{{ name|truncate(45) or "–" }}</th>
+  <td class="row-cell caption">{{ _("Row %(number)s", number=row_numbers|join(", ")) }}</td>
+  <th scope="row">{{ name|truncate(45) or "–" }}</th>
 {%- endmacro %}
 
 {% macro student_cells(student) %}
@@ -73,7 +74,7 @@
 {% endmacro %}
 
 {% macro summary_counts(summary) %}
-  <div class="counts">
+  <div class="counts import-counts">
     {{ ui.count_box(summary.added_count, _("New students"), "success") }}
     {{ ui.count_box(summary.changed_count, _("Changed students"), "info") }}
     {{ ui.count_box(summary.unchanged_count, _("Unchanged students"), "neutral") }}
