@@ -64,7 +64,9 @@ class RowProblem(Enum):
     INVALID_GUARDIAN_NAME = "“%(value)s” cannot be used as a guardian’s name, so it is left out."
     INVALID_CLASS_NAME = "“%(value)s” cannot be used as a class name, so it is left out."
     NO_GUARDIAN = "No guardian number, so no texts can be sent for this student."
-    NAMESAKE_IN_FILE = "Row %(value)s has the same name but shares no number. Check whether it is one student."
+    NAMESAKE_IN_FILE = (
+        "Row %(value)s has the same name but shares no number. Check whether it is one student."
+    )
     NAMESAKE_ON_ROSTER = "A student with this name is already on the roster. This one is added separately."
     MIXED_STATUS = "Another row says the student is enrolled, so this row is ignored."
     STAYS_INACTIVE = "The student is deactivated, and stays so unless the status is 재원."
