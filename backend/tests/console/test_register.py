@@ -190,7 +190,7 @@ def test_the_download_leaves_out_other_academies(console, factory):
     assert download_rows(console) == []
 
 
-@pytest.mark.parametrize("name", ["=1+1", "+82", "@민지", "#N/A", "007"])
+@pytest.mark.parametrize("name", ["=1+1", "+82", "@민지", "#N/A", "007", "<r>a</r>"])
 def test_names_in_the_download_stay_text(console, factory, name):
     factory.create_student(name, classes=[factory.create_class(name=name)])
 

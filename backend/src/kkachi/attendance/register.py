@@ -11,12 +11,14 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
-from kkachi.attendance.day_summary import DaySummary, summarize_day
+from kkachi.attendance.day_summary import ChangeValues, DaySummary, summarize_day
 from kkachi.attendance.models import AttendanceChange, AttendanceRecord, AttendanceStatus
 from kkachi.roster.enrollments import build_overlap_condition, list_class_names
 from kkachi.roster.models import AcademyClass, ClassSession, Enrollment, Student
 from kkachi.roster.search import build_class_condition
 from kkachi.roster.sessions import IS_SESSION_HELD
+
+UNMARKED_DAY = DaySummary()
 
 
 @dataclass(frozen=True)
@@ -78,7 +80,7 @@ def build_register_rows(
     first_date, last_date = days[0], days[-1]
     summaries: dict[UUID, dict[date, DaySummary]] = defaultdict(dict)
     for student_id, day in list_class_days(session, student_ids, first_date, min(last_date, today)):
-        summaries[student_id][day] = DaySummary()
+        summaries[student_id][day] = UNMARKED_DAY
     for (student_id, day), changes in group_changes(session, student_ids, first_date, last_date).items():
         summary = summarize_day(changes, academy)
         if summary.arrival_status is not AttendanceStatus.NOT_PRESENT:
@@ -108,20 +110,26 @@ def list_class_days(
             IS_SESSION_HELD,
         )
     )
-    return [(student_id, day) for student_id, day in rows]
+    return [(student_id, day) for student_id, day in rows.all()]
 
 
 def group_changes(
     session: Session, student_ids: Collection[UUID], first_date: date, last_date: date
-) -> dict[tuple[UUID, date], list[AttendanceChange]]:
-    changes = session.scalars(
-        select(AttendanceChange)
+) -> dict[tuple[UUID, date], list[ChangeValues]]:
+    rows = session.connection().execute(
+        select(
+            AttendanceChange.student_id,
+            AttendanceChange.date,
+            AttendanceChange.status,
+            AttendanceChange.changed_at,
+            AttendanceChange.is_correction,
+        )
         .where(
             AttendanceChange.student_id.in_(student_ids), AttendanceChange.date.between(first_date, last_date)
         )
         .order_by(AttendanceChange.version)
     )
     changes_by_student_day = defaultdict(list)
-    for change in changes:
-        changes_by_student_day[change.student_id, change.date].append(change)
+    for student_id, day, status, changed_at, is_correction in rows.all():
+        changes_by_student_day[student_id, day].append(ChangeValues(day, status, changed_at, is_correction))
     return changes_by_student_day

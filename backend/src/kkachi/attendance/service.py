@@ -14,7 +14,6 @@ from kkachi.attendance.schemas import (
     AttendanceUpdate,
     BulkAttendanceResponse,
     BulkAttendanceUpdate,
-    DayAttendanceResponse,
 )
 from kkachi.auth.models import StaffAccount
 from kkachi.errors import ErrorCode, NotFoundError
@@ -26,13 +25,6 @@ def get_day_attendance_json(
     today = academy.get_local_date(now)
     rules.validate_attendance_date(day or today, today=today)
     return encode_day_attendance(session, academy_id=academy.id, day=day or today, scope=scope)
-
-
-def get_day_attendance(
-    session: Session, *, academy: Academy, day: date | None, scope: AttendanceScope, now: datetime
-) -> DayAttendanceResponse:
-    document = get_day_attendance_json(session, academy=academy, day=day, scope=scope, now=now)
-    return DayAttendanceResponse.model_validate_json(document, by_alias=True)
 
 
 def update_status(

@@ -7,8 +7,8 @@ from fastapi import APIRouter, Request, Response
 from kkachi.academies.settings import list_classes_outside_window
 from kkachi.academies.setup_progress import get_setup_progress
 from kkachi.attendance.day_summary import PRESENT_STATUSES
-from kkachi.attendance.schemas import AttendanceScope
-from kkachi.attendance.service import get_day_attendance
+from kkachi.attendance.schemas import AttendanceScope, DayAttendanceResponse
+from kkachi.attendance.service import get_day_attendance_json
 from kkachi.clock import get_current_time
 from kkachi.console.rendering import render_page
 from kkachi.console.security import CurrentAdmin
@@ -23,9 +23,10 @@ router = APIRouter()
 @router.get("/")
 def show_overview(request: Request, admin: CurrentAdmin, session: DatabaseSession) -> Response:
     academy = admin.academy
-    attendance = get_day_attendance(
+    document = get_day_attendance_json(
         session, academy=academy, day=None, scope=AttendanceScope.TODAY, now=get_current_time()
     )
+    attendance = DayAttendanceResponse.model_validate_json(document, by_alias=True)
     present_students = [student for student in attendance.students if student.status in PRESENT_STATUSES]
     classes = list_classes_with_slots(session, academy_id=academy.id)
     return render_page(
