@@ -68,7 +68,7 @@ export async function revokeSessions(request: APIRequestContext, staffId: string
 /** Returns the texts that the gateway stand-in has received from `academy`, oldest first. */
 export async function listReceivedTexts(
   request: APIRequestContext,
-  academy: TestAcademy,
+  academy: Pick<TestAcademy, 'senderNumber'>,
 ): Promise<ReceivedText[]> {
   const response = await request.get(`${INBOX_URL}/texts`, { failOnStatusCode: true });
   const texts: ReceivedText[] = await response.json();
