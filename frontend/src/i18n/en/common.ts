@@ -9,7 +9,6 @@ export const common = {
   loading: 'Loading',
   noConnection: 'No connection',
   openSettings: 'Open settings',
-  remove: 'Remove',
   removeItem: 'Remove {{label}}',
   retry: 'Try again',
   selectAll: 'Select all',

@@ -11,7 +11,6 @@ export const common: typeof english = {
   loading: '불러오는 중',
   noConnection: '인터넷에 연결되어 있지 않아요',
   openSettings: '설정 열기',
-  remove: '삭제',
   removeItem: '{{label}} 삭제',
   retry: '다시 시도',
   selectAll: '전체 선택',
