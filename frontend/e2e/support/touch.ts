@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 const SWIPE_DISTANCE = 160;
 const SWIPE_STEP = 20;
 
-/** Sends touch events, because a mouse drag also clicks the element under the pointer. */
+/** Sends touch events, as a finger on a phone would. */
 export async function swipeLeft(page: Page, element: Locator) {
   await element.hover();
   const box = (await element.boundingBox())!;
