@@ -84,6 +84,17 @@ describe('Home list', () => {
 
     expect(await screen.findByLabelText('Junho, Not present')).toBeOnTheScreen();
   });
+
+  it('keeps the list and offers a retry when a refresh fails', async () => {
+    const { api } = await renderHomeScreen(createAttendanceApi([minji]));
+    api.on('GET /attendance').replyWithStatus(500);
+
+    await pullToRefresh();
+    await advanceTime(1_000);
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Try again$/);
+    expect(getCardLabels()).toEqual(['Minji, Not present']);
+  });
 });
 
 describe('Home filter', () => {

@@ -17,5 +17,9 @@ export function useRoster(date: string): RosterResult {
   const { data: students } = useQuery({ ...listStudentsOptions(), enabled: hasSharedNames });
 
   const roster = useMemo(() => day && buildRoster(day, students ?? []), [day, students]);
-  return { roster, error, refetch: () => queryClient.refetchQueries({ queryKey: dayOptions.queryKey }) };
+  return {
+    roster,
+    error,
+    refetch: () => queryClient.refetchQueries({ queryKey: dayOptions.queryKey }, { throwOnError: true }),
+  };
 }
