@@ -1,9 +1,10 @@
 """Writes a confirmed plan."""
 
+import json
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, func, insert, literal, select, update
+from sqlalchemy import JSON, cast, column, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from kkachi.database import Base
@@ -37,17 +38,11 @@ def apply_plan(
         student_id: UUID, class_names: list[str], guardians: list[GuardianEntry], *, first_index: int
     ) -> None:
         enrollment_rows.extend(
-            {"id": uuid4(), "student_id": student_id, "class_id": class_id_by_name[name], "start_date": today}
+            {"student_id": student_id, "class_id": class_id_by_name[name], "start_date": today}
             for name in class_names
         )
         guardian_rows.extend(
-            {
-                "id": uuid4(),
-                "student_id": student_id,
-                "name": guardian.name,
-                "phone": guardian.phone,
-                "index": index,
-            }
+            {"student_id": student_id, "name": guardian.name, "phone": guardian.phone, "index": index}
             for index, guardian in enumerate(guardians, start=first_index)
         )
 
@@ -70,15 +65,18 @@ def apply_plan(
 
 
 def insert_rows(session: Session, model: type[Base], rows: list[ColumnValues]) -> None:
-    """Send one array per column, which is several times as fast as one statement per row.
-
-    A column's default is evaluated once for all `rows`, so each row must have its own `id`.
-    """
+    """Send `rows` as one JSON parameter, which is several times as fast as one statement per row."""
     if not rows:
         return
-    names = list(rows[0])
-    arrays = [literal([row[name] for row in rows], ARRAY(model.__table__.c[name].type)) for name in names]
-    session.execute(insert(model).from_select(names, select(*map(func.unnest, arrays))))
+    columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
+    records = (
+        func.json_to_recordset(cast(literal(json.dumps(rows, default=str)), JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    # A column's Python default is evaluated once for the statement, which must not happen to `id`.
+    values = {"id": func.gen_random_uuid(), **dict(records.c.items())}
+    session.execute(insert(model).from_select(list(values), select(*values.values())))
 
 
 def update_stored_rows(session: Session, changes: list[StudentChange], *, today: date) -> None:

@@ -85,15 +85,17 @@ class RowParser:
     def parse_row(self, row: Row) -> StudentEntry | None:
         if self.is_repeated_header(row):
             return None
-        if skip_reason := self.find_skip_reason(row):
+        name = self.get_text(row, ColumnRole.STUDENT_NAME)
+        status = self.get_text(row, ColumnRole.STATUS)
+        if skip_reason := self.find_skip_reason(row, name=name, status=status):
             self.add_report(row, *skip_reason)
             return None
         return StudentEntry(
             row_numbers=[row.number],
-            name=self.get_text(row, ColumnRole.STUDENT_NAME),
+            name=name,
             class_names=self.parse_class_names(row),
             guardians=self.parse_guardians(row),
-            active=ACTIVE_BY_STATUS[extract_label(self.get_text(row, ColumnRole.STATUS))],
+            active=ACTIVE_BY_STATUS[extract_label(status)],
         )
 
     def is_repeated_header(self, row: Row) -> bool:
@@ -114,9 +116,7 @@ class RowParser:
             return False
         return any(row.cells[header_cell_count:]) or len(row.cells) > self.usual_cell_count
 
-    def find_skip_reason(self, row: Row) -> tuple[RowProblem, str] | None:
-        name = self.get_text(row, ColumnRole.STUDENT_NAME)
-        status = self.get_text(row, ColumnRole.STATUS)
+    def find_skip_reason(self, row: Row, *, name: str, status: str) -> tuple[RowProblem, str] | None:
         if self.has_extra_cells(row):
             return RowProblem.EXTRA_CELLS, ""
         if not name:
@@ -150,7 +150,7 @@ class RowParser:
             for cell in self.get_cells(row, role):
                 # The nth guardian name column names the first number of the nth guardian number column.
                 personal_name = next(personal_names, "") if role == ColumnRole.GUARDIAN_PHONE else ""
-                guardians += self.parse_guardian_cell(row, cell, default_name, normalize_name(personal_name))
+                guardians += self.parse_guardian_cell(row, cell, default_name, personal_name)
         guardians = merge_guardians(guardians)
 
         # A young student's own column often holds a parent's number, so this is a warning only.
@@ -176,7 +176,9 @@ class RowParser:
             guardian = GuardianEntry(result.phone, result.guardian_name or default_name)
             if index == 0 and extract_label(personal_name):
                 if find_name_error(personal_name) is None:
-                    guardian = GuardianEntry(result.phone, personal_name, has_personal_name=True)
+                    guardian = GuardianEntry(
+                        result.phone, normalize_name(personal_name), has_personal_name=True
+                    )
                 else:
                     self.add_report(row, RowProblem.INVALID_GUARDIAN_NAME, personal_name)
             guardians.append(guardian)

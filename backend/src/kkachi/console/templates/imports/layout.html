@@ -14,12 +14,12 @@
     _("Import roster"),
     upload.file_name if upload is defined else _("Add and update students from the spreadsheet you already have."),
   ) }}
-  <ol class="steps">
+  <ol class="import-steps">
     {% for label in [_("Upload"), _("Check columns"), _("Review changes"), _("Done")] %}
       <li class="{{ 'completed' if loop.index < step_number }}"
           {%- if loop.index == step_number %} aria-current="step"{% endif %}>
-        <span class="step-number">{{ ui.icon("check") if loop.index < step_number else loop.index }}</span>
-        <span class="step-label">{{ label }}</span>
+        <span class="import-step-number">{{ ui.icon("check") if loop.index < step_number else loop.index }}</span>
+        <span class="import-step-label">{{ label }}</span>
       </li>
     {% endfor %}
   </ol>
