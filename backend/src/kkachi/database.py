@@ -1,11 +1,28 @@
-"""The declarative base, shared column types and the engine."""
+"""The declarative base, shared column types, the engine, and fast paths for many rows."""
 
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, Executable, MetaData, Text, create_engine, make_url
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    DateTime,
+    Engine,
+    Enum,
+    Executable,
+    MetaData,
+    Text,
+    cast,
+    column,
+    create_engine,
+    func,
+    insert,
+    literal,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -48,3 +65,18 @@ def fetch_dicts(session: Session, query: Executable) -> list[Any]:
     result = session.connection().execute(query)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def insert_rows(session: Session, model: type[Base], rows: list[dict[str, object]]) -> None:
+    """Send `rows` as one JSON parameter, which is several times as fast as one statement per row."""
+    if not rows:
+        return
+    columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
+    records = (
+        func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    # A column's Python default is evaluated once for the statement, which must not happen to `id`.
+    values = {"id": func.gen_random_uuid(), **dict(records.c.items())}
+    session.execute(insert(model).from_select(list(values), select(*values.values())))

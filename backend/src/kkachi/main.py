@@ -19,6 +19,7 @@ from kkachi.delivery.router import router as delivery_router
 from kkachi.error_handlers import ERROR_RESPONSES, register_error_handlers
 from kkachi.events.hub import EventHub
 from kkachi.events.router import router as events_router
+from kkachi.garbage_collection import tune_garbage_collector
 from kkachi.health import router as health_router
 from kkachi.logs import RequestLogMiddleware, configure_logging
 from kkachi.media.router import router as media_router
@@ -72,4 +73,5 @@ def create_app(settings: Settings) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    tune_garbage_collector()
     return create_app(Settings())

@@ -16,6 +16,7 @@ from kkachi.delivery.jobs import DISPATCH_TASK_NAME, MAINTENANCE_TASK_NAME, SEND
 from kkachi.delivery.sender import send_due_texts
 from kkachi.delivery.settings import GatewaySettings
 from kkachi.delivery.smtp import load_tls_context
+from kkachi.garbage_collection import tune_garbage_collector
 from kkachi.logs import configure_logging
 from kkachi.media.service import delete_unattached_images
 from kkachi.resources import open_resources
@@ -38,6 +39,8 @@ atexit.register(exit_stack.close)
 resources = exit_stack.enter_context(
     open_resources(Settings().model_copy(update={"database_pool_size": thread_count}))
 )
+
+tune_garbage_collector()
 
 app = resources.celery
 app.conf.update(

@@ -24,7 +24,7 @@ class AttendanceRecord(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     student_id: Mapped[UUID] = mapped_column(ForeignKey("students.id"))
-    date: Mapped[dt.date]
+    date: Mapped[dt.date] = mapped_column(index=True)
     status: Mapped[AttendanceStatus]
     changed_by: Mapped[UUID] = mapped_column(ForeignKey("staff_accounts.id"))
     changed_at: Mapped[dt.datetime]

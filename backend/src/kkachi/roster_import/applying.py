@@ -1,13 +1,12 @@
 """Writes a confirmed plan."""
 
-import json
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, cast, column, func, insert, literal, select, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from kkachi.database import Base
+from kkachi.database import insert_rows
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import RosterEvent
 from kkachi.roster.enrollments import end_enrollments
@@ -62,21 +61,6 @@ def apply_plan(
     insert_rows(session, Enrollment, enrollment_rows)
     update_stored_rows(session, plan.changes, today=today)
     publish_after_commit(session, academy_id, RosterEvent())
-
-
-def insert_rows(session: Session, model: type[Base], rows: list[ColumnValues]) -> None:
-    """Send `rows` as one JSON parameter, which is several times as fast as one statement per row."""
-    if not rows:
-        return
-    columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
-    records = (
-        func.json_to_recordset(cast(literal(json.dumps(rows, default=str)), JSON))
-        .table_valued(*columns)
-        .render_derived(with_types=True)
-    )
-    # A column's Python default is evaluated once for the statement, which must not happen to `id`.
-    values = {"id": func.gen_random_uuid(), **dict(records.c.items())}
-    session.execute(insert(model).from_select(list(values), select(*values.values())))
 
 
 def update_stored_rows(session: Session, changes: list[StudentChange], *, today: date) -> None:

@@ -229,6 +229,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
         sa.UniqueConstraint("student_id", "date", name=op.f("uq_attendance_records_student_id_date")),
     )
+    op.create_index(op.f("ix_attendance_records_date"), "attendance_records", ["date"], unique=False)
     op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
