@@ -5,8 +5,8 @@ import json
 import pytest
 from sqlalchemy.exc import OperationalError
 
+from dev.waiting import wait_until
 from tests.support.pages import get_page_text
-from tests.support.waiting import wait_until
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
 
 from kkachi.academies.locking import lock_academy
 from kkachi.auth import accounts
@@ -10,8 +9,8 @@ from kkachi.clock import get_current_time
 from kkachi.validation import InvalidValueError, ValueErrorCode
 from tests.support.console import ConsoleClient
 from tests.support.factory import PASSWORD
+from tests.support.locks import wait_for_blocked_connections
 from tests.support.pages import get_field_errors, get_form_values, get_page_text
-from tests.support.waiting import wait_until
 
 NEW_ACCOUNT = {
     "display_name": "이선생",
@@ -20,9 +19,6 @@ NEW_ACCOUNT = {
     "role": "staff",
 }
 LAST_ADMIN_TEXT = "This is the only active administrator. Make someone else an administrator first."
-LOCK_WAIT_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 def sign_in_to_app(client, username, password):
@@ -138,15 +134,11 @@ def test_of_two_admins_disabled_at_once_one_remains(resources, session, factory,
             staff = thread_session.get(StaffAccount, staff_id)
             accounts.disable_account(thread_session, staff=staff, now=get_current_time())
 
-    def count_lock_waits():
-        with resources.engine.connect() as connection:
-            return connection.scalar(LOCK_WAIT_QUERY)
-
     # Both calls have read two active admins before the lock lets either continue.
     lock_academy(session, admin.academy_id)
     with ThreadPoolExecutor() as executor:
         futures = [executor.submit(disable_admin, staff_id) for staff_id in admin_ids]
-        wait_until(lambda: count_lock_waits() == len(admin_ids))
+        wait_for_blocked_connections(resources, count=len(admin_ids))
         session.commit()
 
     [error] = [future.exception() for future in futures if future.exception()]

@@ -1,24 +1,16 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
-from sqlalchemy import event, text
+from sqlalchemy import event
 
 from kkachi.batches.cancellation import cancel_batch
 from kkachi.clock import get_current_time
 from kkachi.delivery.dispatcher import start_due_batches
 from tests.delivery.rows import count_outcomes, load_phones
-from tests.support.waiting import wait_until
+from tests.support.locks import wait_for_blocked_connections
 
 RECIPIENT_COUNT = 5
 RACE_COUNT = 15
-BLOCKED_CONNECTION_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-def count_blocked_connections(resources):
-    with resources.engine.connect() as connection:
-        return connection.scalar(BLOCKED_CONNECTION_QUERY)
 
 
 def test_cancel_that_takes_the_lock_first_sends_nothing(session, resources, factory, gateway, run_delivery):
@@ -43,7 +35,7 @@ def test_cancel_that_waits_for_the_start_gets_409_and_all_is_sent(
 
     def start_cancellation(_):
         cancellations.append(executor.submit(client.post, f"/batches/{batch.id}/cancel"))
-        wait_until(lambda: count_blocked_connections(resources))
+        wait_for_blocked_connections(resources)
 
     with ThreadPoolExecutor() as executor, resources.session_factory() as starting_session:
         event.listen(starting_session, "before_commit", start_cancellation)

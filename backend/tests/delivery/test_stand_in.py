@@ -5,8 +5,8 @@ import pytest
 
 from dev.processes import LOOPBACK_HOST, find_free_port, run_api, run_python_module, wait_for_port
 from dev.settings import build_environment
+from dev.waiting import wait_until
 from tests.delivery.rows import load_outcomes, load_state
-from tests.support.waiting import wait_until
 
 PHONES = ["+821055510001", "+821055500177", "+821055500142", "+821055500199"]
 

@@ -11,6 +11,7 @@ from sqlalchemy import func, select, text
 
 from dev.processes import run_python_module
 from dev.settings import build_environment
+from dev.waiting import wait_until
 from kkachi.auth.models import LoginSession
 from kkachi.clock import get_current_time
 from kkachi.media.models import MediaImage
@@ -18,7 +19,6 @@ from kkachi.roster.models import ClassSession, TimetableSlot
 from kkachi.roster_import.models import RosterUpload
 from tests.delivery.rows import count_outcomes, load_phones, load_recipients, load_state
 from tests.support.redis_server import PrivateRedisServer
-from tests.support.waiting import wait_until
 
 CELERY_ARGUMENTS = ["--quiet", "-A", "kkachi.worker"]
 CONNECTION_COUNT = 4
@@ -43,7 +43,12 @@ def redis(redis_server):
 
 @pytest.fixture
 def environment(settings, redis_server, gateway_environment):
-    overrides = {"REDIS_URL": redis_server.url, "GATEWAY_MAX_CONNECTIONS": str(CONNECTION_COUNT)}
+    overrides = {
+        "REDIS_URL": redis_server.url,
+        "GATEWAY_MAX_CONNECTIONS": str(CONNECTION_COUNT),
+        # A hang lasts until the test ends it, however long another worker takes to start.
+        "GATEWAY_TIMEOUT_SECONDS": str(TIMEOUT_SECONDS),
+    }
     return build_environment(settings) | gateway_environment | overrides
 
 
@@ -192,7 +197,7 @@ def test_dispatcher_runs_while_every_connection_hangs(session, factory, start_in
 
     later_batch = factory.create_batch()
 
-    wait_until(lambda: load_state(session, later_batch) == "sending")
+    wait_until(lambda: load_state(session, later_batch) == "sending", timeout_seconds=TIMEOUT_SECONDS / 2)
 
 
 def test_worker_sends_when_the_gateway_comes_back(session, factory, gateway, start_celery):
