@@ -106,7 +106,6 @@ def save_class(session: Session, academy_class: AcademyClass, edit: ClassEdit, *
         for weekday, start_time in slot_keys
     ]
     session.add(academy_class)
-    # Deleting a slot waits for a concurrent `generate_sessions`, whose rows are then deleted below.
     session.flush()
 
     session_key = tuple_(extract("isodow", ClassSession.date) - 1, ClassSession.start_time)

@@ -7,6 +7,7 @@ from sqlalchemy import Select, and_, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from kkachi.academies.locking import lock_academy
 from kkachi.academies.models import Academy
 from kkachi.roster.models import AcademyClass, ClassSession, Closure, TimetableSlot
 
@@ -38,13 +39,14 @@ def select_held_sessions(*, academy_id: UUID, day: date) -> Select[UUID, UUID, s
 def generate_sessions(
     session: Session, *, academy_id: UUID, first_date: date, day_count: int = GENERATED_DAY_COUNT
 ) -> None:
-    """Add the timetables' missing sessions; a cancelled one stays cancelled. The caller commits."""
+    """Add the timetables' missing sessions; a cancelled one stays cancelled.
+
+    The caller holds the academy's lock, and commits.
+    """
     slots = session.scalars(
         select(TimetableSlot)
         .join(AcademyClass)
         .where(AcademyClass.academy_id == academy_id, AcademyClass.active)
-        # A concurrent timetable edit waits, and then removes the sessions of the slots that it deletes.
-        .with_for_update(read=True, of=TimetableSlot)
     ).all()
     days = [first_date + timedelta(days=offset) for offset in range(day_count)]
     rows = [
@@ -59,5 +61,6 @@ def generate_sessions(
 
 def generate_upcoming_sessions(session: Session, *, now: datetime) -> None:
     for academy in session.scalars(select(Academy)).all():
+        lock_academy(session, academy.id)
         generate_sessions(session, academy_id=academy.id, first_date=academy.get_local_date(now))
         session.commit()
