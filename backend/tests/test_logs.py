@@ -14,6 +14,19 @@ def test_phone_number_is_masked(phone):
     assert event == {"detail": "550 <010-****-6789@sms.example> unknown"}
 
 
+@pytest.mark.parametrize("template", ["<sms-{}@example>", "<{}_mms@example>", "번호{}는", r"Unknown:\n{}"])
+def test_phone_number_that_adjoins_other_text_is_masked(template):
+    event = redact_personal_data(None, "info", {"error": template.format("01023456789")})
+
+    assert event == {"error": template.format("010-****-6789")}
+
+
+def test_id_that_contains_the_digits_of_a_phone_number_is_unchanged():
+    request_id = "a01023456789bcdef0123456789abcde"
+
+    assert redact_personal_data(None, "info", {"request_id": request_id}) == {"request_id": request_id}
+
+
 def test_row_quoted_by_a_database_error_is_removed():
     exception = "CheckViolation: new row\nDETAIL:  Failing row contains (민지\n결석).\n[SQL: INSERT]"
 

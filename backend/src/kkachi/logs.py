@@ -11,7 +11,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-MOBILE_NUMBER_PATTERN = re.compile(r"(?<![\w-])(\+?82|0)10-?\d{3,4}-?(\d{4})\b")
+MOBILE_NUMBER_PATTERN = re.compile(r"(?<!\d)(\+?82|0)10-?\d{3,4}-?(\d{4})(?!\d)")
 # PostgreSQL quotes the offending row, message body included, in the DETAIL part of an error.
 DATABASE_DETAIL_PATTERN = re.compile(r"^DETAIL: .*?(?=^\[SQL: |^The above exception|\Z)", re.M | re.S)
 
@@ -20,7 +20,8 @@ logger = structlog.get_logger()
 
 def redact_personal_data(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
     for key, value in event.items():
-        if isinstance(value, str):
+        # A hexadecimal id can contain the digits of a number by chance.
+        if isinstance(value, str) and not key.endswith("_id"):
             event[key] = MOBILE_NUMBER_PATTERN.sub(r"010-****-\2", DATABASE_DETAIL_PATTERN.sub("", value))
     return event
 
