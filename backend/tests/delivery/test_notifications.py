@@ -73,6 +73,8 @@ def test_diagnostic_in_another_encoding_does_not_lose_the_report(session, factor
         pytest.param(lambda data: data.replace(b"Message-ID:", b"Other:"), id="no message id"),
         pytest.param(lambda data: data.replace(b"text/rfc822-headers", b"text/plain"), id="no original"),
         pytest.param(lambda data: b"Content-Type: message/rfc822\n\n" * 5000 + data, id="deep nesting"),
+        pytest.param(lambda data: data.replace(b"boundary=", b"a*=1; a*0=2; boundary="), id="bad parameter"),
+        pytest.param(lambda data: data.replace(b"boundary=", b"boundary*=idna''"), id="bad charset"),
     ],
 )
 def test_malformed_notification_gets_422_and_changes_nothing(
