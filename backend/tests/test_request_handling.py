@@ -5,12 +5,17 @@ import asyncio
 import httpx2
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url, text
 
 from dev.processes import find_free_port, run_api
 from dev.settings import build_dev_settings
 from kkachi.main import create_app
 
 JSON_HEADER = {"Content-Type": "application/json"}
+TERMINATE_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 15000) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND application_name = :application_name"
+)
 
 
 @pytest.mark.parametrize(
@@ -68,6 +73,19 @@ def test_unreachable_database_gets_503(factory, path):
 
     with TestClient(create_app(settings), headers=factory.create_auth_headers()) as client:
         assert client.get(path).status_code == 503
+
+
+def test_requests_succeed_again_after_the_database_drops_every_connection(settings, session, factory):
+    application_name = "api_under_test"
+    database_url = make_url(str(settings.database_url)).update_query_dict(
+        {"application_name": application_name}
+    )
+    app = create_app(build_dev_settings(database_url=database_url.render_as_string(hide_password=False)))
+    with TestClient(app, headers=factory.create_auth_headers()) as client:
+        client.get("/academy")
+        session.execute(TERMINATE_CONNECTIONS, {"application_name": application_name})
+
+        assert [client.get("/academy").status_code for _ in range(2)] == [503, 200]
 
 
 def test_200_concurrent_clients_get_no_error(settings, factory):

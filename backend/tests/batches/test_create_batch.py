@@ -108,6 +108,13 @@ def test_saturday_send_is_stored_for_monday_with_its_original_time(client, sessi
     assert session.scalar(select(Recipient.next_attempt_at)) is None
 
 
+@pytest.mark.parametrize("requested_at", ["2027-01-12T01:00:00Z", "2027-01-13T00:59:00+23:59"])
+def test_requested_time_in_another_zone_is_the_same_instant(client, requested_at):
+    batch = client.post("/batches", json=build_batch_request(requestedAt=requested_at)).json()
+
+    assert datetime.fromisoformat(batch["scheduledAt"]) == datetime.fromisoformat("2027-01-12T10:00:00+09:00")
+
+
 def test_send_now_outside_the_window_waits(client, factory, academy):
     factory.update_row(academy, send_window_start=time(13))
 

@@ -5,6 +5,7 @@ import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from kkachi.auth.service import authenticate_staff
 from kkachi.auth.tokens import TokenClaims, TokenKind, decode_token
@@ -29,7 +30,7 @@ async def stream_events(websocket: WebSocket, resources: AppResources) -> None:
             await serve_subscription(websocket, resources.settings)
         except UnauthorizedError:
             await websocket.close(CloseCode.UNAUTHORIZED)
-        except TimeoutError:
+        except (TimeoutError, OperationalError):
             await websocket.close(CloseCode.TRY_AGAIN_LATER)
 
 
