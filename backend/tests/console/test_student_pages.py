@@ -141,6 +141,25 @@ def test_an_outdated_form_keeps_what_a_colleague_added(console, client, factory)
     assert (len(listed_student["guardians"]), len(listed_student["classIds"])) == (1, 1)
 
 
+@pytest.mark.parametrize(
+    ("colleague_fields", "expected_phones"),
+    [({"guardians.0.phone": PHONES[1]}, PHONES[1:]), ({"guardians.0.remove": "on"}, [])],
+    ids=["corrected", "removed"],
+)
+def test_an_outdated_form_does_not_restore_an_old_number(
+    console, client, factory, colleague_fields, expected_phones
+):
+    student = factory.create_student(phones=PHONES[:1])
+    path = f"/admin/students/{student.id}"
+    outdated_values = get_form_values(console.get(path))
+    edit_student(console, student, colleague_fields)
+
+    response = console.submit_form(path, outdated_values)
+
+    assert response.status_code == 200
+    assert [phone for _, phone in list_guardians(client)] == expected_phones
+
+
 def test_a_class_change_leaves_past_days_as_they_were(console, client, factory):
     old_class, new_class = factory.create_class(), factory.create_class()
     student = factory.create_student(classes=[old_class])

@@ -21,6 +21,8 @@ class GuardianEdit(BaseModel):
     id: UUID | None = None
     name: Name
     phone: MobileNumber
+    # The number that the form displayed when it was opened.
+    previous_phone: MobileNumber | None = None
 
 
 class StudentEdit(BaseModel):
@@ -51,7 +53,19 @@ def create_student(session: Session, *, academy_id: UUID, edit: StudentEdit, tod
 def update_student(session: Session, *, student: Student, edit: StudentEdit, today: date) -> None:
     lock_academy(session, student.academy_id)
     session.refresh(student)
-    save_student(session, student, edit, today=today)
+    save_student(session, student, apply_stored_phones(edit, student), today=today)
+
+
+def apply_stored_phones(edit: StudentEdit, student: Student) -> StudentEdit:
+    """Replace each unedited number with the stored one, so an outdated form cannot restore an old number."""
+    stored_phones = {guardian.id: guardian.phone for guardian in student.guardians}
+    guardians = {}
+    for index, guardian in edit.guardians.items():
+        if guardian.phone != guardian.previous_phone:
+            guardians[index] = guardian
+        elif guardian.id in stored_phones:
+            guardians[index] = guardian.model_copy(update={"phone": stored_phones[guardian.id]})
+    return edit.model_copy(update={"guardians": guardians})
 
 
 def save_student(session: Session, student: Student, edit: StudentEdit, *, today: date) -> None:

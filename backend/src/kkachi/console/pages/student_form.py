@@ -17,13 +17,14 @@ def build_student_form(student: Student, class_ids: Collection[UUID]) -> Form:
         form.values[f"guardians.{index}.id"] = str(guardian.id)
         form.values[f"guardians.{index}.name"] = guardian.name
         form.values[f"guardians.{index}.phone"] = format_phone(guardian.phone)
+        form.values[f"guardians.{index}.previous_phone"] = guardian.phone
     for name in ("class_ids", "previous_class_ids"):
         form.values.setlist(name, [str(class_id) for class_id in class_ids])
     return form
 
 
 def count_guardian_rows(form: Form) -> int:
-    """Every stored guardian has a row, and at least one row is free."""
+    """Every stored guardian has a row, and at least one row is blank."""
     stored_count = sum(name.startswith("guardians.") and name.endswith(".id") for name in form.values)
     return max(stored_count + 1, MIN_GUARDIAN_ROW_COUNT)
 
@@ -37,7 +38,8 @@ def parse_student_edit(form: Form) -> StudentEdit:
         }
         is_blank = not (row["name"] or row["phone"])
         if not is_blank and f"guardians.{index}.remove" not in form.values:
-            guardians[index] = {**row, "id": row["id"] or None}
+            previous_phone = form.values.get(f"guardians.{index}.previous_phone") or None
+            guardians[index] = {**row, "id": row["id"] or None, "previous_phone": previous_phone}
         elif row["id"]:
             removed_guardian_ids.append(row["id"])
 

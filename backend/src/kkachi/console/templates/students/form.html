@@ -12,7 +12,9 @@
     {{ forms.text_field(form, prefix ~ "phone", _("Mobile number %(number)s", number=index + 1), type="tel",
                         placeholder="010-0000-0000") }}
     {% if prefix ~ "id" in form.values %}
-      <input type="hidden" name="{{ prefix }}id" value="{{ form.values[prefix ~ 'id'] }}">
+      {% for name in [prefix ~ "id", prefix ~ "previous_phone"] %}
+        <input type="hidden" name="{{ name }}" value="{{ form.values.get(name, '') }}">
+      {% endfor %}
       {{ forms.choice(form, prefix ~ "remove", _("Remove")) }}
     {% endif %}
   </div>
