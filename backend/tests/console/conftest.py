@@ -16,6 +16,13 @@ def console(app, factory, admin):
 
 
 @pytest.fixture
+def browser(anonymous_client, admin):
+    """An English-language client that has not signed in."""
+    anonymous_client.headers["Accept-Language"] = "en"
+    return anonymous_client
+
+
+@pytest.fixture
 def freeze_clock(set_time):
     """Monday, 11 January 2027, 15:00 in the academy's zone."""
     set_time("2027-01-11T15:00:00+09:00")

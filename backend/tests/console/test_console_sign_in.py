@@ -7,21 +7,14 @@ from kkachi.auth.models import StaffRole
 from kkachi.auth.throttle import MAX_ATTEMPT_COUNT
 from kkachi.console.cookies import SESSION_COOKIE
 from kkachi.console.sign_in import CONSOLE_SESSION_LIFETIME
-from tests.support.factory import PASSWORD
+from tests.support.console import ADMIN_CREDENTIALS, submit_page
 from tests.support.pages import get_form_values, get_page_text
 
 SIGN_IN_PATH = "/admin/sign-in"
 
 
-@pytest.fixture
-def browser(anonymous_client, admin):
-    anonymous_client.headers["Accept-Language"] = "en"
-    return anonymous_client
-
-
 def sign_in(browser, path=SIGN_IN_PATH, **fields):
-    credentials = {"academy_code": "haneul", "username": "director", "password": PASSWORD}
-    return browser.post(path, data=get_form_values(browser.get(path)) | credentials | fields)
+    return submit_page(browser, browser.get(path), ADMIN_CREDENTIALS | fields)
 
 
 def test_an_admin_reaches_the_overview(browser):

@@ -6,7 +6,15 @@ from kkachi.auth.models import LoginSession
 from kkachi.auth.tokens import TokenClaims, TokenKind, encode_token
 from kkachi.console.cookies import SESSION_COOKIE
 from kkachi.console.security import build_csrf_token
-from tests.support.factory import DISTANT_FUTURE
+from tests.support.factory import DISTANT_FUTURE, PASSWORD
+from tests.support.pages import get_form_url, get_form_values
+
+ADMIN_CREDENTIALS = {"academy_code": "haneul", "username": "director", "password": PASSWORD}
+
+
+def submit_page(client, page, fields=None):
+    """Submit the first form in the content of `page`, with `fields` replacing its values."""
+    return client.post(get_form_url(page), data=get_form_values(page) | (fields or {}))
 
 
 class ConsoleClient(TestClient):

@@ -14,6 +14,13 @@ def get_field_errors(response):
     return {name: Markup(content).striptags() for name, content in matches}
 
 
+def get_form_url(response):
+    """Return the URL to which the first form in the page's content is submitted."""
+    form_tag = re.search(r"<main.*?(<form[^>]*>)", response.text, re.S)[1]
+    action = re.search(r'action="([^"]*)"', form_tag)
+    return response.url.join(Markup(action[1]).unescape()) if action else response.url
+
+
 def get_form_values(response):
     """Return, by name, the list of values that a browser would submit from the page's inputs."""
     values = {}

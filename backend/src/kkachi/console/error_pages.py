@@ -1,7 +1,6 @@
 """Converts every exception in the console to an HTML page."""
 
 from http import HTTPStatus
-from urllib.parse import urlencode
 
 import structlog
 from fastapi import FastAPI, Request, Response
@@ -9,9 +8,10 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from kkachi.console.rendering import get_current_path, redirect_to, render_page
-from kkachi.console.security import SECURITY_HEADERS, InvalidCsrfTokenError
-from kkachi.console.sign_in import SIGN_IN_PATH
+from kkachi.console.headers import SECURITY_HEADERS
+from kkachi.console.rendering import render_page
+from kkachi.console.security import InvalidCsrfTokenError
+from kkachi.console.sign_in import build_sign_in_prompt
 from kkachi.errors import ApplicationError, UnauthorizedError
 
 logger = structlog.get_logger()
@@ -26,9 +26,7 @@ def render_error_page(request: Request, status_code: int, *, is_form_expired: bo
 def register_error_pages(app: FastAPI) -> None:
     @app.exception_handler(UnauthorizedError)
     async def handle_missing_session(request: Request, _: UnauthorizedError) -> Response:
-        if request.method != "GET":
-            return redirect_to(request, SIGN_IN_PATH)
-        return redirect_to(request, f"{SIGN_IN_PATH}?{urlencode({'next': get_current_path(request)})}")
+        return await build_sign_in_prompt(request)
 
     @app.exception_handler(InvalidCsrfTokenError)
     async def handle_invalid_csrf_token(request: Request, _: InvalidCsrfTokenError) -> Response:

@@ -1,4 +1,4 @@
-"""Cookie authentication, CSRF protection and response headers."""
+"""Cookie authentication and CSRF protection."""
 
 import hmac
 from collections.abc import AsyncIterator
@@ -7,8 +7,6 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.datastructures import FormData
-from starlette.datastructures import MutableHeaders
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kkachi.auth.models import StaffAccount, StaffRole
 from kkachi.auth.service import authenticate_staff
@@ -20,15 +18,6 @@ from kkachi.dependencies import AppResources, DatabaseSession
 from kkachi.errors import ErrorCode, ForbiddenError
 
 CSRF_FIELD = "csrf_token"
-SECURITY_HEADERS = {
-    "Content-Security-Policy": (
-        "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; "
-        "form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
-    ),
-    "Referrer-Policy": "same-origin",
-    "Strict-Transport-Security": "max-age=31536000",
-    "X-Content-Type-Options": "nosniff",
-}
 
 
 class InvalidCsrfTokenError(Exception):
@@ -79,27 +68,13 @@ def build_csrf_token(session_cookie: str, settings: Settings) -> str:
     return hmac.new(key, f"csrf:{session_cookie}".encode(), "sha256").hexdigest()
 
 
-async def verify_csrf_token(request: Request, form_data: SubmittedData, resources: AppResources) -> None:
-    if request.method == "GET":
-        return
+def has_valid_csrf_token(request: Request, form_data: FormData, settings: Settings) -> bool:
     session_cookie = request.cookies.get(SESSION_COOKIE, "")
-    expected_token = build_csrf_token(session_cookie, resources.settings)
+    expected_token = build_csrf_token(session_cookie, settings)
     submitted_token = str(form_data.get(CSRF_FIELD, ""))
-    if not (session_cookie and hmac.compare_digest(submitted_token.encode(), expected_token.encode())):
+    return bool(session_cookie) and hmac.compare_digest(submitted_token.encode(), expected_token.encode())
+
+
+async def verify_csrf_token(request: Request, form_data: SubmittedData, resources: AppResources) -> None:
+    if request.method != "GET" and not has_valid_csrf_token(request, form_data, resources.settings):
         raise InvalidCsrfTokenError
-
-
-class SecurityHeadersMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_headers(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                headers.update(SECURITY_HEADERS)
-                # Pages hold personal data. Only static files have an ETag, and they are revalidated.
-                headers["Cache-Control"] = "no-cache" if "ETag" in headers else "no-store"
-            await send(message)
-
-        await self.app(scope, receive, send_with_headers)

@@ -1,7 +1,9 @@
 """Signing in and out, and choosing a language."""
 
 from datetime import timedelta
+from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import urlencode
 
 from fastapi import APIRouter, Depends, Query, Request, Response
 
@@ -12,8 +14,9 @@ from kkachi.auth.tokens import TokenClaims, TokenKind, encode_token
 from kkachi.clock import get_current_time
 from kkachi.console.cookies import CONSOLE_PATH, SESSION_COOKIE, set_cookie
 from kkachi.console.forms import Form, SubmittedForm
-from kkachi.console.rendering import redirect_to, render_page
-from kkachi.console.security import ConsoleClaims, require_admin_role
+from kkachi.console.pending_form import PENDING_FORM_FIELD, encode_pending_form, render_pending_form
+from kkachi.console.rendering import get_current_path, redirect_to, render_page
+from kkachi.console.security import ConsoleClaims, build_csrf_token, require_admin_role
 from kkachi.console.translation import LANGUAGE_COOKIE, Language
 from kkachi.dependencies import AppResources, DatabaseSession
 from kkachi.errors import ApplicationError
@@ -33,6 +36,24 @@ async def get_next_path(path: Annotated[str, Query(alias="next")] = HOME_PATH) -
 
 
 NextPath = Annotated[str, Depends(get_next_path)]
+
+
+async def build_sign_in_prompt(request: Request) -> Response:
+    """Answer a request that has no valid session, so that it can continue after signing in."""
+    sign_in_url = f"{SIGN_IN_PATH}?{urlencode({'next': get_current_path(request)})}"
+    if request.method == "GET":
+        return redirect_to(request, sign_in_url)
+    pending_form = await encode_pending_form(request)
+    if not pending_form:
+        return redirect_to(request, SIGN_IN_PATH)
+    return render_page(
+        request,
+        "sign_in.html",
+        status_code=HTTPStatus.UNAUTHORIZED,
+        current_path=sign_in_url,
+        form=Form.from_values({PENDING_FORM_FIELD: pending_form}),
+        refusal=None,
+    )
 
 
 @public_router.get("/sign-in")
@@ -66,7 +87,11 @@ def sign_in(
     expires_at = get_current_time() + CONSOLE_SESSION_LIFETIME
     login_session = service.create_login_session(session, staff=staff, expires_at=expires_at)
     token = encode_token(TokenClaims(TokenKind.CONSOLE, login_session.id), resources.settings)
-    response = redirect_to(request, next_path)
+    if pending_form := form.values.get(PENDING_FORM_FIELD):
+        csrf_token = build_csrf_token(token, resources.settings)
+        response = render_pending_form(request, pending_form, action=next_path, csrf_token=csrf_token)
+    else:
+        response = redirect_to(request, next_path)
     set_cookie(request, response, SESSION_COOKIE, token)
     return response
 

@@ -4,13 +4,20 @@
 
 {% block title %}{{ _("Sign in") }}{% endblock %}
 
+{# Changing the language reloads the page, which would discard a pending form. #}
+{% block language %}{{ super() if "pending_form" not in form.values }}{% endblock %}
+
 {% block content %}
   <div>
     <h1>{{ _("Kkachi admin console") }}</h1>
     <p class="muted">{{ _("Manage your academy's students, classes and staff.") }}</p>
   </div>
-  <form class="card stack" method="post" novalidate>
+  <form class="card stack" method="post" action="{{ current_path }}" novalidate>
     {{ forms.csrf_input() }}
+    {% if "pending_form" in form.values %}
+      <input type="hidden" name="pending_form" value="{{ form.values['pending_form'] }}">
+      {% call ui.banner("warning") %}{{ _("Your session has ended. Sign in again to save what you entered.") }}{% endcall %}
+    {% endif %}
     {{ forms.text_field(form, "academy_code", _("Academy code"), autocapitalize="none", spellcheck="false") }}
     {{ forms.text_field(form, "username", _("Username"), autocomplete="username", autocapitalize="none") }}
     {{ forms.text_field(form, "password", _("Password"), type="password", autocomplete="current-password") }}

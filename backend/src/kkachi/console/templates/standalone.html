@@ -5,7 +5,7 @@
   <main class="standalone stack">
     <div class="row spread">
       <img src="/admin/static/logo.svg" alt="Kkachi" width="64" height="64">
-      {{ language_link(current_path, "button quiet") }}
+      {% block language %}{{ language_link(current_path, "button quiet") }}{% endblock %}
     </div>
     {% if notice %}{% call banner("success") %}{{ notice }}{% endcall %}{% endif %}
     {% block content %}{% endblock %}
