@@ -5,7 +5,6 @@ from fastapi.staticfiles import StaticFiles
 
 from kkachi.console import sign_in
 from kkachi.console.error_pages import register_error_pages
-from kkachi.console.headers import SecurityHeadersMiddleware
 from kkachi.console.imports.router import router as import_router
 from kkachi.console.pages import (
     class_detail,
@@ -18,6 +17,7 @@ from kkachi.console.pages import (
     students,
 )
 from kkachi.console.security import get_current_admin, read_form_data, verify_csrf_token
+from kkachi.headers import SecurityHeadersMiddleware
 
 # The body is read first, so that a slow upload does not hold a database connection.
 admin_router = APIRouter(

@@ -8,11 +8,11 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from kkachi.console.headers import SECURITY_HEADERS
 from kkachi.console.rendering import render_page
 from kkachi.console.security import InvalidCsrfTokenError
 from kkachi.console.sign_in import build_sign_in_prompt
 from kkachi.errors import ApplicationError, UnauthorizedError
+from kkachi.headers import SECURITY_HEADERS
 
 logger = structlog.get_logger()
 

@@ -1,4 +1,4 @@
-"""The security headers of every console response."""
+"""The security headers of every response, from the API and the console."""
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -23,7 +23,8 @@ class SecurityHeadersMiddleware:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
                 headers.update(SECURITY_HEADERS)
-                # Pages hold personal data. Only static files have an ETag, and they are revalidated.
+                # Responses hold tokens and personal data, which browsers and iOS would cache on disk.
+                # Only static files have an ETag, and they are revalidated.
                 headers["Cache-Control"] = "no-cache" if "ETag" in headers else "no-store"
             await send(message)
 
