@@ -4,19 +4,13 @@ import re
 import unicodedata
 
 MOBILE_NUMBER_PATTERN = re.compile(r"(?:\+?820?|0)(10[0-9]{7,8})")
-# Unicode categories: format marks, dashes and spaces.
-SEPARATOR_CATEGORIES = {"Cf", "Pd", "Zs"}
-SEPARATOR_CHARACTERS = ".()\t\r\n"
+# Spaces, dots, parentheses, dashes, and the invisible marks that address books put around a number.
+SEPARATOR_PATTERN = re.compile(r"[\s.()\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
 
 
 def normalize_phone(text: str) -> str | None:
     """Return `text` in E.164 form, or None if it is not a Korean mobile number."""
-    compact_text = "".join(
-        character
-        for character in unicodedata.normalize("NFKC", text)
-        if character not in SEPARATOR_CHARACTERS
-        and unicodedata.category(character) not in SEPARATOR_CATEGORIES
-    )
+    compact_text = SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", text))
     match = MOBILE_NUMBER_PATTERN.fullmatch(compact_text)
     return f"+82{match[1]}" if match else None
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, literal_column, select, update
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, load_only
 
 from kkachi.batches.models import FailReason, MessageBatch, Recipient, RecipientStatus
 from kkachi.delivery.failures import sanitize_detail
@@ -15,7 +15,20 @@ IS_DUE = Recipient.next_attempt_at <= bindparam("now")
 # Ordering by the index within the batch lets a small batch overtake a large one.
 DUE_RECIPIENTS_QUERY = (
     select(Recipient)
-    .options(joinedload(Recipient.batch, innerjoin=True).joinedload(MessageBatch.academy, innerjoin=True))
+    # Only the columns that sending reads: loading a column costs more than its share of the query.
+    .options(
+        load_only(
+            Recipient.batch_id,
+            Recipient.phone,
+            Recipient.source,
+            Recipient.student_ids,
+            Recipient.rendered_body,
+            Recipient.provider_message_id,
+        ),
+        joinedload(Recipient.batch, innerjoin=True)
+        .load_only(MessageBatch.academy_id, MessageBatch.title, MessageBatch.type, MessageBatch.image_keys)
+        .joinedload(MessageBatch.academy, innerjoin=True),
+    )
     .where(IS_DUE)
     .order_by(Recipient.index, Recipient.next_attempt_at)
     .with_for_update(of=Recipient, skip_locked=True)
