@@ -61,6 +61,25 @@ def test_preview_lists_numbers_that_get_the_same_text_that_day(
     assert preview_batch(client)["duplicatePhones"] == expected_phones
 
 
+@pytest.mark.parametrize(
+    ("student_name", "body", "expected_phones"),
+    [("민준", "[학생] 등원", [PHONE]), ("민서", "[학생] 등원", []), ("민준", "[학생] 하원", [])],
+)
+def test_text_that_named_two_siblings_is_a_duplicate_for_either(
+    client, factory, student_name, body, expected_phones
+):
+    students = {name: factory.create_student(name, phones=[PHONE]) for name in ("민지", "민준", "민서")}
+    named_ids = [students["민지"].id, students["민준"].id]
+    factory.create_batch(
+        body="[학생] 등원",
+        recipients=[{"phone": PHONE, "student_ids": named_ids, "rendered_body": "민지, 민준 등원"}],
+    )
+
+    preview = preview_batch(client, body=body, recipients=[build_guardian_recipient(students[student_name])])
+
+    assert preview["duplicatePhones"] == expected_phones
+
+
 def test_same_text_from_another_academy_is_not_a_duplicate(client, factory):
     factory.create_batch(
         staff=factory.create_staff(academy=factory.create_academy()), recipients=[{"phone": PHONE}]

@@ -174,15 +174,30 @@ def find_duplicate_phones(session: Session, *, academy: Academy, plan: BatchPlan
         addressee.phone: render_body(plan.message.body, addressee.student_names)
         for addressee in plan.addressees
     }
-    phones = session.scalars(
+    day_texts = (
         select(Recipient.phone)
         .join(Recipient.batch)
         .where(
             is_scheduled_between(academy, day_start, day_end),
-            Recipient.rendered_body == literal(bodies_by_phone, JSONB).op("->>")(Recipient.phone),
             Recipient.status.in_([RecipientStatus.SCHEDULED, RecipientStatus.SENT]),
         )
-        .distinct()
-        .order_by(Recipient.phone)
     )
-    return list(phones)
+    phones = set(
+        session.scalars(
+            day_texts.where(
+                Recipient.rendered_body == literal(bodies_by_phone, JSONB).op("->>")(Recipient.phone)
+            )
+        )
+    )
+
+    # A text that named two siblings also covers each of them, although its rendered body differs.
+    student_ids_by_phone = {addressee.phone: set(addressee.student_ids) for addressee in plan.addressees}
+    sibling_texts = session.execute(
+        day_texts.add_columns(Recipient.student_ids).where(
+            MessageBatch.body == plan.message.body, func.cardinality(Recipient.student_ids) > 1
+        )
+    )
+    for phone, named_student_ids in sibling_texts:
+        if phone in student_ids_by_phone and student_ids_by_phone[phone].issubset(named_student_ids):
+            phones.add(phone)
+    return sorted(phones)
