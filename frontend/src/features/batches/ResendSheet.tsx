@@ -20,7 +20,7 @@ function formatNames(recipients: readonly DraftRecipient[], t: TFunction): strin
 
 export function ResendSheet({ plan, onResend, ...modalProps }: ResendSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { undelivered = [], uncertain = [], unlisted = [] } = plan ?? {};
+  const { undelivered = [], uncertain = [], resent = [], unlisted = [] } = plan ?? {};
   const allRecipients = [...undelivered, ...uncertain];
   const title = t(allRecipients.length > 0 ? 'history.resend.title' : 'history.resend.nobodyToResendTo');
 
@@ -34,6 +34,9 @@ export function ResendSheet({ plan, onResend, ...modalProps }: ResendSheetProps)
             names: formatNames(uncertain, t),
           })}
         />
+      )}
+      {resent.length > 0 && (
+        <Notice icon="copy" message={t('history.resend.resent', { names: formatNames(resent, t) })} />
       )}
       {unlisted.length > 0 && (
         <Notice icon="user-x" message={t('history.resend.unlisted', { names: formatNames(unlisted, t) })} />

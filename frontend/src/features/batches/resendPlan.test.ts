@@ -55,7 +55,12 @@ it('treats a number as uncertain when a corrected guardian shares it with an unc
 it('reports a guardian who is no longer on the roster', () => {
   const row = buildFailedRow([buildStudent()]);
 
-  expect(createResendPlan([row], [])).toEqual({ undelivered: [], uncertain: [], unlisted: [row] });
+  expect(createResendPlan([row], [])).toEqual({
+    undelivered: [],
+    uncertain: [],
+    resent: [],
+    unlisted: [row],
+  });
 });
 
 it('keeps a shared number for the sibling who is still on the roster', () => {

@@ -8,14 +8,30 @@ export type ResendPlan = {
   undelivered: DraftRecipient[];
   /** Their text may have arrived, so a resend needs the user's explicit choice. */
   uncertain: DraftRecipient[];
+  /** A later batch has sent, or is to send, the same message to them. */
+  resent: DraftRecipient[];
   /** Rows none of whose guardians is on the roster any more. */
   unlisted: RecipientResponse[];
 };
 
-/** A guardian is resolved by id in `roster`, so a number corrected since the failure is the one used. */
+/** Identifies a guardian by id, which outlasts a correction of the number. */
+function listRecipientKeys({ source, guardianIds, phone }: DraftRecipient): string[] {
+  return source === 'guardian' ? guardianIds : [phone];
+}
+
+function createRecipientMatcher(rows: readonly RecipientResponse[]): (entry: DraftRecipient) => boolean {
+  const keys = new Set(rows.flatMap(listRecipientKeys));
+  return (entry) => listRecipientKeys(entry).some((key) => keys.has(key));
+}
+
+/**
+ * A guardian is resolved by id in `roster`, so a number corrected since the failure is the one used.
+ * `laterRows` are the rows of later batches with the same message.
+ */
 export function createResendPlan(
   failedRows: readonly RecipientResponse[],
   roster: readonly StudentResponse[],
+  laterRows: readonly RecipientResponse[] = [],
 ): ResendPlan {
   const guardiansById = new Map(
     convertStudentsToRecipients(roster).map((guardian) => [guardian.guardianIds[0], guardian]),
@@ -26,13 +42,19 @@ export function createResendPlan(
     return row.guardianIds.flatMap((guardianId) => guardiansById.get(guardianId) ?? []);
   }
 
-  const uncertainRecipients = failedRows.filter(isOutcomeUncertain).flatMap(resolveRecipients);
-  const uncertainPhones = new Set(uncertainRecipients.map(({ phone }) => phone));
+  const isResent = createRecipientMatcher(
+    laterRows.filter(({ status }) => status === 'sent' || status === 'scheduled'),
+  );
+  const isUncertain = createRecipientMatcher([...failedRows, ...laterRows].filter(isOutcomeUncertain));
+  const entries = failedRows.flatMap(resolveRecipients);
+  const remainingEntries = entries.filter((entry) => !isResent(entry));
+  const uncertainPhones = new Set(remainingEntries.filter(isUncertain).map(({ phone }) => phone));
   // Merging comes first, because a corrected number can equal that of an uncertain row.
-  const recipients = mergeRecipients(failedRows.flatMap(resolveRecipients));
+  const recipients = mergeRecipients(remainingEntries);
   return {
     undelivered: recipients.filter(({ phone }) => !uncertainPhones.has(phone)),
     uncertain: recipients.filter(({ phone }) => uncertainPhones.has(phone)),
+    resent: mergeRecipients(entries.filter(isResent)),
     unlisted: failedRows.filter((row) => resolveRecipients(row).length === 0),
   };
 }

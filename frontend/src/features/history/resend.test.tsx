@@ -5,7 +5,12 @@ import { createBatchApi } from '../../../dev/testing/batchApi';
 import { buildGuardian, buildStudent, TODAY } from '../../../dev/testing/builders';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';
-import type { FailReason, RecipientResponse, StudentResponse } from '../../api/generated/types.gen';
+import type {
+  BatchResponse,
+  FailReason,
+  RecipientResponse,
+  StudentResponse,
+} from '../../api/generated/types.gen';
 import { useDraftStore } from '../compose/draftStore';
 import { useRecipientStore } from '../recipients/recipientStore';
 
@@ -29,7 +34,7 @@ async function renderBatch(rowOverrides: Partial<RecipientResponse>[]) {
   api.on('GET /students').reply([minji, hajun]);
   const app = await renderApp({ api, route: { name: 'HistoryDetail', params: { date: TODAY } } });
   await screen.findAllByTestId('recipient-row');
-  return { ...app, rows };
+  return { ...app, rows, addBatch };
 }
 
 function getDraftPhones() {
@@ -94,6 +99,40 @@ it('does not resend a text that a late report has confirmed', async () => {
   await pressButton(user, 'Resend 1');
 
   expect(screen.getByText('No failed texts are left to resend.')).toBeOnTheScreen();
+});
+
+describe('after a later batch', () => {
+  async function resendAfter(laterBatch: Partial<BatchResponse>, laterRow: Partial<RecipientResponse> = {}) {
+    const { user, addBatch } = await renderBatch([describeRow(minji, 'unreachable')]);
+    const time = '2027-01-12T09:00:00+09:00';
+    addBatch({ body: 'Hello [Student]', createdAt: time, scheduledAt: time, ...laterBatch }, [
+      { ...describeRow(minji, null), ...laterRow },
+    ]);
+    await pressButton(user, 'Resend 1');
+  }
+
+  it.each(['sent', 'scheduled'] as const)('leaves out a guardian whose resend is %s', async (status) => {
+    await resendAfter({}, { status });
+
+    expect(screen.getByText(/already has this text for them: Minji’s Mom/)).toBeOnTheScreen();
+    expect(getDraftPhones()).toEqual([]);
+  });
+
+  it('warns when the outcome of the resend is unknown', async () => {
+    await resendAfter({}, { status: 'failed', failReason: 'outcomeUnknown' });
+
+    expect(screen.getByText(/could text them twice: Minji’s Mom/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['was cancelled', { state: 'cancelled' }, { status: 'cancelled' }],
+    ['failed too', {}, { status: 'failed', failReason: 'unreachable' }],
+    ['has another text', { body: 'Closed on Friday' }, {}],
+  ] as const)('drafts the resend when that batch %s', async (_, laterBatch, laterRow) => {
+    await resendAfter(laterBatch, laterRow);
+
+    expect(getDraftPhones()).toEqual(['+821055500111']);
+  });
 });
 
 it('does not resend from cached rows offline', async () => {

@@ -66,6 +66,7 @@ export const history = {
     uncertain_other:
       '{{count, number}} texts may have arrived already, so resending could text them twice: {{names}}',
     unlisted: 'Left out because they are no longer on the student list: {{names}}',
+    resent: 'Left out because a later message already has this text for them: {{names}}',
     confirmedOnly: 'Resend only the {{count, number}} that didn’t arrive',
     includeUncertain_one: 'Resend anyway',
     includeUncertain_other: 'Resend all {{count, number}} anyway',

@@ -22,7 +22,7 @@ export const history: typeof english = {
     waiting: '대기 {{count, number}}',
   },
   empty: {
-    title: '이 달에 보낸 문자가 없어요',
+    title: '이달에 보낸 문자가 없어요',
     message: '문자를 보내면 결과를 여기에서 볼 수 있어요.',
   },
   filters: {
@@ -55,7 +55,7 @@ export const history: typeof english = {
     guardianInactive: '지금은 보호자 번호가 아니에요',
     mmsNotSubscribed: '학원이 MMS에 가입되어 있지 않아요',
     gatewayUnavailable: '문자 서비스에 연결하지 못했어요',
-    outcomeUnknown: '전송이 끊겼지만 도착했을 수 있어요',
+    outcomeUnknown: '발송이 끊겼지만 도착했을 수 있어요',
     noDeliveryReport: '확인되지 않았지만 도착했을 수 있어요',
   },
   resend: {
@@ -68,6 +68,7 @@ export const history: typeof english = {
     uncertain_other:
       '{{count, number}}명에게는 이미 도착했을 수 있어요. 재발송하면 같은 문자를 두 번 받을 수 있어요: {{names}}',
     unlisted: '학생 명단에 없어서 제외했어요: {{names}}',
+    resent: '같은 문자를 이미 다시 보냈거나 예약해서 제외했어요: {{names}}',
     confirmedOnly: '받지 못한 {{count, number}}명에게만 재발송',
     includeUncertain_one: '그래도 재발송',
     includeUncertain_other: '그래도 {{count, number}}명에게 재발송',
