@@ -9,14 +9,15 @@ type Props = { date: string; status: AttendanceStatus; studentIds: string[] };
 
 export function MessageGuardiansButton({ date, status, studentIds }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openAttendanceNotice } = useOpenCompose();
+  const { openAttendanceNotice, isLoadingGuardians } = useOpenCompose();
   return (
     <Button
       variant="secondary"
       size="small"
       icon="message-square"
       label={t(`attendance.messageGuardians.${status}`, { count: studentIds.length })}
-      onPress={() => void openAttendanceNotice({ studentIds, status, date })}
+      isLoading={isLoadingGuardians}
+      onPress={() => openAttendanceNotice({ studentIds, status, date })}
     />
   );
 }

@@ -47,9 +47,7 @@ export function StatusSheet({ context, student, sheet }: Props): ReactElement {
   }
 
   function messageGuardians(): void {
-    sheet.closeThen(
-      () => void openAttendanceNotice({ studentIds: [student.id], status, date: context.date }),
-    );
+    sheet.closeThen(() => openAttendanceNotice({ studentIds: [student.id], status, date: context.date }));
   }
 
   return (

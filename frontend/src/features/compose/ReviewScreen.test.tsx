@@ -105,11 +105,12 @@ describe('recipients who already get the text that day', () => {
     const api = createFakeApi();
     const recipients = [MINJI, JUNHO];
     api
-      .once('POST /batches/preview')
-      .reply(buildBatchPreview({ recipients, duplicatePhones: [MINJI.phone], type: 'LMS', byteCount: 91 }));
-    api
-      .once('POST /batches/preview')
-      .reply(buildBatchPreview({ recipients: [JUNHO], type: 'SMS', byteCount: 90 }));
+      .on('POST /batches/preview')
+      .reply(({ body }) =>
+        body.recipients.length === 2
+          ? buildBatchPreview({ recipients, duplicatePhones: [MINJI.phone], type: 'LMS', byteCount: 91 })
+          : buildBatchPreview({ recipients: [JUNHO], type: 'SMS', byteCount: 90 }),
+      );
     return renderReview({ api, recipients });
   }
 
@@ -172,8 +173,7 @@ describe('a refused draft', () => {
   it('goes on without a guardian who was removed after the review', async () => {
     const { api, pressButton } = await renderReview({ recipients: [MINJI, JUNHO] });
     const details = { guardianIds: MINJI.guardianIds };
-    api.once('POST /batches').replyWithError(404, 'guardianNotFound', details);
-    api.once('POST /batches/preview').replyWithError(404, 'guardianNotFound', details);
+    api.on('POST /batches/preview').replyWithError(404, 'guardianNotFound', details);
     await pressButton('Send to 2 recipients');
 
     await pressButton('Leave them out');

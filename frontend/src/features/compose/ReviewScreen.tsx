@@ -21,8 +21,10 @@ import { useAcademy } from '../../session/account';
 import { useRecipientStore } from '../recipients/recipientStore';
 import { findDraftProblem } from './draftRules';
 import { useDraftStore } from './draftStore';
+import type { NoticeConflict } from './notices/noticeConflicts';
 import { ConfirmButton } from './review/ConfirmButton';
 import { DuplicatesCard } from './review/DuplicatesCard';
+import { NoticeConflictActions, NoticeConflictList } from './review/NoticeConflicts';
 import { PreviewCard } from './review/PreviewCard';
 import { PreviewRefusal } from './review/PreviewRefusal';
 import { ReviewSkeleton } from './review/ReviewSkeleton';
@@ -41,16 +43,27 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
   const recipients = useRecipientStore((state) => state.recipients);
   const scheduleSheet = useModal();
   const [isIncludingDuplicates, setIncludingDuplicates] = useState(false);
+  const [acceptedConflicts, setAcceptedConflicts] = useState<NoticeConflict[]>([]);
 
   const problem = findDraftProblem(draft, recipients, academy);
   const isUploading = draft.images.some((image) => image.status !== 'uploaded');
-  const review = useReviewedBatch(requestedAt, problem === null && !isUploading);
+  const { query: review, verifyReview } = useReviewedBatch(requestedAt, problem === null && !isUploading);
 
   const reviewed = problem || isUploading || review.isError ? undefined : review.data;
   const selection = isIncludingDuplicates ? reviewed?.withDuplicates : reviewed?.withoutDuplicates;
+  const conflicts = (reviewed?.noticeConflicts ?? []).filter(
+    ({ studentId, status }) =>
+      !acceptedConflicts.some((accepted) => accepted.studentId === studentId && accepted.status === status),
+  );
 
   // The preview runs the same validation as a send, so repeating it explains a refused send.
-  const { send, isSending, sentBatch, error: sendError } = useSendBatch(selection, review.refetch);
+  const {
+    send,
+    isSending,
+    sentBatch,
+    isOutdated,
+    error: sendError,
+  } = useSendBatch(selection, { verifyReview, onRefused: review.refetch });
   useResultNavigation({ isSending, sentBatch, errors: [sendError, review.error] });
 
   function changeTime(newRequestedAt: string | null): void {
@@ -72,6 +85,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
       );
     }
     if (!reviewed) return <ReviewSkeleton isUploading={isUploading} />;
+    if (conflicts.length > 0) return <NoticeConflictList conflicts={conflicts} />;
 
     const { preview } = selection ?? reviewed.withDuplicates;
     return (
@@ -115,6 +129,14 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
         />
       );
     }
+    if (conflicts.length > 0) {
+      return (
+        <NoticeConflictActions
+          conflicts={conflicts}
+          onAccept={() => setAcceptedConflicts(reviewed.noticeConflicts)}
+        />
+      );
+    }
     return <ConfirmButton preview={selection?.preview} isSending={isSending} onPress={send} />;
   }
 
@@ -123,7 +145,12 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
       isScrollable
       banner={<OfflineBanner isOffline={!isOnline} />}
       header={<BackHeader title={t('compose.review.title')} />}
-      footer={renderFooter()}
+      footer={
+        <>
+          {isOutdated && <Notice tone="warning" message={t('compose.review.outdated')} />}
+          {renderFooter()}
+        </>
+      }
     >
       {isRetryableError(sendError) && <Notice tone="warning" message={t('compose.review.unconfirmed')} />}
       {renderContent()}

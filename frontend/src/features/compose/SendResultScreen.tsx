@@ -65,14 +65,12 @@ export function SendResultScreen({ route, navigation }: RootScreenProps<'SendRes
       }
     >
       <View style={styles.topSpacer} />
-      {batch && <ResultHeadline batch={batch} />}
-      {isEarlierSubmission && (
+      {batch && <ResultHeadline batch={batch} isEarlierSubmission={isEarlierSubmission} />}
+      {isEarlierSubmission && hasDraft && (
         <Notice
           tone="warning"
-          message={t(
-            hasDraft ? 'compose.result.earlierSubmissionWithDraft' : 'compose.result.earlierSubmission',
-          )}
-          action={hasDraft ? { label: t('compose.result.clearDraft'), onPress: discardDraft } : undefined}
+          message={t('compose.result.draftKept')}
+          action={{ label: t('compose.result.clearDraft'), onPress: discardDraft }}
         />
       )}
       {batch && !isEarlierSubmission && hasTimeMoved(batch, reviewedScheduledAt) && (

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { JpegPhoto } from '../../services/jpegConversion';
 import { onAccountReset } from '../../session/accountReset';
 import { useRecipientStore } from '../recipients/recipientStore';
-import type { NoticeKind } from './notices/buildNotice';
+import type { NoticeInput } from './notices/buildNotice';
 
 export type DraftImage = {
   id: string;
@@ -22,13 +22,13 @@ export type Draft = {
   title: string;
   images: DraftImage[];
   /** The ready-made notice that `body` started from. */
-  noticeKind: NoticeKind | null;
+  notice: NoticeInput | null;
   /** Stays the same across retries and edits, so that one draft creates at most one batch. */
   idempotencyKey: string;
 };
 
 function createEmptyDraft(): Draft {
-  return { body: '', title: '', images: [], noticeKind: null, idempotencyKey: randomUUID() };
+  return { body: '', title: '', images: [], notice: null, idempotencyKey: randomUUID() };
 }
 
 export const useDraftStore = create<Draft>(createEmptyDraft);
@@ -37,8 +37,11 @@ export function hasMessageContent(draft: Draft): boolean {
   return draft.body.trim() !== '' || draft.images.length > 0;
 }
 
+/** Erasing a notice also erases its title, which is hidden for an SMS and would return on the next LMS. */
 export function setDraftBody(body: string): void {
-  useDraftStore.setState(body === '' ? { body, noticeKind: null } : { body });
+  useDraftStore.setState(({ notice }) =>
+    notice && body === '' ? { body, title: '', notice: null } : { body },
+  );
 }
 
 export function setDraftTitle(title: string): void {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { buildAddressee, buildStudent, TODAY } from '../../../dev/testing/builders';
-import { createFakeApi } from '../../../dev/testing/fakeApi';
+import { createFakeApi, FakeFailure } from '../../../dev/testing/fakeApi';
 import { advanceTime, renderWithProviders } from '../../../dev/testing/render';
 import { Button } from '../../components';
 import { useRecipientStore } from '../recipients/recipientStore';
@@ -16,6 +17,7 @@ jest.mock('@react-navigation/native', () => ({
 
 const MINJI = buildStudent({ name: 'Minji' });
 const YUNA = buildStudent({ name: 'Yuna', guardians: [] });
+const ABSENCE = { studentIds: [MINJI.id], status: 'absent', date: TODAY } as const;
 const MESSAGE = { body: 'Closed on Friday', title: 'Closure', imageKeys: ['img_1'] };
 
 type Action = (actions: ReturnType<typeof useOpenCompose>) => void;
@@ -25,17 +27,16 @@ function OpenButton({ action }: { action: Action }) {
   return <Button label="Open" onPress={() => void action(actions)} />;
 }
 
-async function runAction(action: Action) {
-  const api = createFakeApi();
+async function runAction(action: Action, api = createFakeApi()) {
   api.on('GET /students').reply([MINJI, YUNA, buildStudent({ name: 'Junho' })]);
-  const { user } = await renderWithProviders(<OpenButton action={action} />, { api });
+  const { user, services } = await renderWithProviders(<OpenButton action={action} />, { api });
 
   async function pressButton(name: string) {
     await user.press(screen.getByRole('button', { name }));
     await advanceTime(1000);
   }
   await pressButton('Open');
-  return { pressButton };
+  return { pressButton, services };
 }
 
 function openAbsenceNotice(...studentIds: string[]) {
@@ -64,6 +65,35 @@ it('does not open Compose when no student has a guardian number', async () => {
   await openAbsenceNotice(YUNA.id);
 
   expect(screen.getByText(/^This student has no guardian number/)).toBeOnTheScreen();
+  expect(mockNavigate).not.toHaveBeenCalled();
+});
+
+it('opens one draft for a double tap', async () => {
+  await runAction(({ openAttendanceNotice }) => {
+    openAttendanceNotice(ABSENCE);
+    openAttendanceNotice(ABSENCE);
+  });
+
+  expect(mockNavigate).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Replace your draft?')).not.toBeOnTheScreen();
+});
+
+it('does not open a notice later, when a connection lost during its request returns', async () => {
+  const api = createFakeApi();
+  let failRequest = () => {};
+  api
+    .once('GET /students')
+    .reply(
+      () => new Promise((_, reject) => (failRequest = () => reject(new FakeFailure(AxiosError.ERR_NETWORK)))),
+    );
+  const { services } = await runAction(({ openAttendanceNotice }) => openAttendanceNotice(ABSENCE), api);
+  act(() => services.connectivity.setConnected(false));
+  failRequest();
+  await advanceTime(60_000);
+
+  act(() => services.connectivity.setConnected(true));
+  await advanceTime(1000);
+
   expect(mockNavigate).not.toHaveBeenCalled();
 });
 

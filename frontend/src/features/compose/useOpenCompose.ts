@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ensureOnline } from '../../api/connection';
 import { showErrorToast } from '../../api/errors';
-import { listStudentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { listStudents } from '../../api/generated/sdk.gen';
+import type { StudentResponse } from '../../api/generated/types.gen';
 import { confirmAction, showToast } from '../../components';
 import { toAcademyTime } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
@@ -23,16 +24,18 @@ type AttendanceNoticeRequest = { studentIds: readonly string[]; status: NoticeSt
 
 type OpenCompose = {
   openMessage: (message: StoredMessage, recipients?: readonly DraftRecipient[]) => Promise<void>;
-  openAttendanceNotice: (request: AttendanceNoticeRequest) => Promise<void>;
+  openAttendanceNotice: (request: AttendanceNoticeRequest) => void;
+  isLoadingGuardians: boolean;
 };
 
 /** Opens the Compose tab with a prepared draft, after asking if that replaces an existing one. */
 export function useOpenCompose(): OpenCompose {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const academy = useAcademy();
   const language = useLanguage();
+  // A query would pause when the connection drops, and open an outdated notice whenever it returns.
+  const rosterRequest = useMutation({ mutationFn: () => listStudents() });
 
   /** Resolves to false if the user keeps the existing draft. */
   async function openDraft(content: Partial<Draft>, recipients: readonly DraftRecipient[]): Promise<boolean> {
@@ -63,11 +66,10 @@ export function useOpenCompose(): OpenCompose {
     await openDraft({ body: message.body, title: message.title ?? '', images }, recipients);
   }
 
-  async function openAttendanceNotice({ studentIds, status, date }: AttendanceNoticeRequest): Promise<void> {
-    if (!ensureOnline()) return;
-    const roster = await queryClient.fetchQuery(listStudentsOptions()).catch(showErrorToast);
-    if (!roster) return;
-
+  async function draftAttendanceNotice(
+    { studentIds, status, date }: AttendanceNoticeRequest,
+    roster: readonly StudentResponse[],
+  ): Promise<void> {
     const requestedIds = new Set(studentIds);
     const reachableStudents = roster.filter(
       ({ id, guardians }) => requestedIds.has(id) && guardians.length > 0,
@@ -88,5 +90,14 @@ export function useOpenCompose(): OpenCompose {
     }
   }
 
-  return { openMessage, openAttendanceNotice };
+  function openAttendanceNotice(request: AttendanceNoticeRequest): void {
+    if (!ensureOnline()) return;
+    // These callbacks run only for the latest call, so a double tap opens one draft.
+    rosterRequest.mutate(undefined, {
+      onSuccess: ({ data: roster }) => void draftAttendanceNotice(request, roster),
+      onError: (error) => showErrorToast(error),
+    });
+  }
+
+  return { openMessage, openAttendanceNotice, isLoadingGuardians: rosterRequest.isPending };
 }

@@ -92,9 +92,10 @@ export const compose = {
     title: 'When should it go out?',
     inOneHour: 'In 1 hour',
     tomorrowAt: 'Tomorrow {{time}}',
-    window: 'Your academy sends from {{start}} to {{end}}. Other times move to the next opening.',
+    window:
+      'Your academy sends from {{start}} to {{end}}. Other times move to the start of the next sending window.',
     weekdayWindow:
-      'Your academy sends on weekdays from {{start}} to {{end}}. Other times move to the next opening.',
+      'Your academy sends on weekdays from {{start}} to {{end}}. Other times move to the start of the next sending window.',
     tooSoon: 'Choose a time at least 5 minutes from now.',
     tooFar: 'Choose a time within the next 90 days.',
     confirm: 'Continue',
@@ -132,6 +133,7 @@ export const compose = {
     moreNames: '{{names}} and {{remaining, number}} more',
     nobodyLeft: 'No one left to send to',
     unconfirmed: 'We couldn’t confirm that this went out. It’s safe to try again: no one gets it twice.',
+    outdated: 'Not sent yet: something changed since you opened this review. Check it and confirm again.',
     uploading: 'Uploading photos…',
     editMessage: 'Edit message',
   },
@@ -143,6 +145,15 @@ export const compose = {
     showAll: 'Show all {{total, number}}',
     include: 'Send to them again',
   },
+  conflicts: {
+    message_one: 'This attendance notice may not be true for 1 student.',
+    message_other: 'This attendance notice may not be true for {{count, number}} students.',
+    noClass: 'No class that day',
+    laterClass: 'Class starts at {{time}}',
+    leaveOut: 'Leave them out',
+    keep: 'Include them anyway',
+  },
+
   repair: {
     title: 'This can’t be sent yet',
     charactersTitle: 'Texts can’t carry {{characters}}',
@@ -173,9 +184,9 @@ export const compose = {
     cancelledTitle: 'Message cancelled',
     cancelledMessage: 'No one gets it.',
     timeMoved: 'The send time changed after your review. It is now {{dateTime}}.',
-    earlierSubmission: 'Your earlier attempt did go through, so nothing was sent again.',
-    earlierSubmissionWithDraft:
-      'Your earlier attempt did go through, so nothing was sent again. Any changes you made since are still in your draft.',
+    earlierTitle: 'Nothing new was sent',
+    earlierMessage: 'Your earlier attempt did go through. {{outcome}}',
+    draftKept: 'Any changes you made since that attempt haven’t been sent. They are still in your draft.',
     clearDraft: 'Clear the draft',
     reported: '{{reported, number}} of {{total, number}} reported',
     recipients_one: '1 recipient',

@@ -9,7 +9,7 @@ import { NoticeForm } from './NoticeForm';
 
 export function NoticeChips(): ReactElement {
   const { t } = useTranslation();
-  const selectedKind = useDraftStore((draft) => draft.noticeKind);
+  const selectedKind = useDraftStore((draft) => draft.notice?.kind);
   const [openedKind, setOpenedKind] = useState<NoticeKind>('attendance');
   const sheet = useModal();
 

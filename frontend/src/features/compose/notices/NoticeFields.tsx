@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, SegmentedControl, Text, TextField } from '../../../components';
+import { useToday } from '../../../i18n/dates';
 import { useServices } from '../../../services';
 import type { TimePickerProps } from '../../../services/timePicker';
 import { useAcademy } from '../../../session/account';
@@ -33,6 +34,8 @@ function DateField({
 
 function AttendanceFields({ input, onChange }: Props<InputOf<'attendance'>>): ReactElement {
   const { t } = useTranslation();
+  const { utcOffset } = useAcademy();
+  const today = useToday(utcOffset);
 
   return (
     <>
@@ -50,6 +53,7 @@ function AttendanceFields({ input, onChange }: Props<InputOf<'attendance'>>): Re
         label={t('compose.notices.date')}
         mode="date"
         value={input.date}
+        maximumDate={new Date(`${today}T23:59:59${utcOffset}`)}
         onChange={(date) => onChange({ ...input, date })}
       />
     </>

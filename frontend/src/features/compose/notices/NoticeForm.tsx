@@ -32,7 +32,10 @@ export function NoticeForm({ kind, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const academy = useAcademy();
   const [language, setLanguage] = useState(useLanguage());
-  const [input, setInput] = useState(() => createInitialInput(kind, new Date()));
+  const draftNotice = useDraftStore((draft) => draft.notice);
+  const [input, setInput] = useState(() =>
+    draftNotice?.kind === kind ? draftNotice : createInitialInput(kind, new Date()),
+  );
   const hasBody = useDraftStore((draft) => draft.body.trim() !== '');
   const notice = buildNotice(input, { academy, language });
 

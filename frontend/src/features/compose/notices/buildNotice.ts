@@ -13,7 +13,7 @@ export type NoticeInput =
   | { kind: 'exam'; startsAt: Date }
   | { kind: 'announcement'; details: string };
 
-export type NoticeText = { noticeKind: NoticeKind; title: string; body: string };
+export type NoticeText = { notice: NoticeInput; title: string; body: string };
 
 type NoticeContext = { academy: { name: string; utcOffset: string }; language: Language };
 
@@ -44,7 +44,7 @@ function buildSentence(input: NoticeInput, { academy, language }: NoticeContext)
 /** A notice gives dates and never a relative day, because the send may move to another day. */
 export function buildNotice(input: NoticeInput, context: NoticeContext): NoticeText {
   return {
-    noticeKind: input.kind,
+    notice: input,
     title: i18n.getFixedT(context.language)(`compose.noticeTitle.${input.kind}`),
     body: `[${context.academy.name}] ${buildSentence(input, context)}`,
   };

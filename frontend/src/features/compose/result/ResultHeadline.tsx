@@ -17,25 +17,35 @@ const OUTCOME_BADGES = {
   cancelled: { icon: 'minus', tone: 'neutral' },
 } as const;
 
+const EARLIER_SUBMISSION_BADGE = { icon: 'alert-circle', tone: 'warning' } as const;
+
 function getOutcome({ state, counts }: BatchResponse): keyof typeof OUTCOME_BADGES {
   if (state !== 'done') return state;
   if (counts.failed === 0) return 'sent';
   return counts.sent > 0 ? 'partlySent' : 'failed';
 }
 
-export function ResultHeadline({ batch }: { batch: BatchResponse }): ReactElement {
+type Props = { batch: BatchResponse; isEarlierSubmission: boolean };
+
+/** An earlier submission gets no success headline, which the user would take to be about the current draft. */
+export function ResultHeadline({ batch, isEarlierSubmission }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter(useAcademy().utcOffset);
   const outcome = getOutcome(batch);
+  const outcomeMessage = t(`compose.result.${outcome}Message`, {
+    dateTime: formatDateTime(batch.scheduledAt),
+  });
 
   return (
     <View aria-live="polite" style={styles.headline}>
-      <IconBadge {...OUTCOME_BADGES[outcome]} size={80} />
+      <IconBadge {...(isEarlierSubmission ? EARLIER_SUBMISSION_BADGE : OUTCOME_BADGES[outcome])} size={80} />
       <Text variant="title" align="center" style={styles.title}>
-        {t(`compose.result.${outcome}Title`)}
+        {t(`compose.result.${isEarlierSubmission ? 'earlier' : outcome}Title`)}
       </Text>
       <Text color={colors.textSecondary} align="center">
-        {t(`compose.result.${outcome}Message`, { dateTime: formatDateTime(batch.scheduledAt) })}
+        {isEarlierSubmission
+          ? t('compose.result.earlierMessage', { outcome: outcomeMessage })
+          : outcomeMessage}
       </Text>
     </View>
   );

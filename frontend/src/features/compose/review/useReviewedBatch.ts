@@ -1,20 +1,31 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getApiError } from '../../../api/errors';
 import { previewBatch } from '../../../api/generated/sdk.gen';
 import type { BatchPreviewResponse, BatchRequest } from '../../../api/generated/types.gen';
+import { useAcademy } from '../../../session/account';
 import { convertToRequestRecipients } from '../../recipients/conversions';
 import { useRecipientStore } from '../../recipients/recipientStore';
 import { classifyDraft, findLongestNames, getEffectiveTitle } from '../draftRules';
 import { useDraftStore } from '../draftStore';
+import { fetchNoticeConflicts, type NoticeConflict } from '../notices/noticeConflicts';
 
 /** A request together with the server's account of what it would send. */
 export type PreviewedRequest = { request: BatchRequest; preview: BatchPreviewResponse };
 
-export type ReviewedBatch = {
+type Previews = {
   withDuplicates: PreviewedRequest;
   /** Null when every recipient already gets this text that day. */
   withoutDuplicates: PreviewedRequest | null;
+};
+
+type ReviewedBatch = Previews & { noticeConflicts: NoticeConflict[] };
+
+type Review = {
+  query: UseQueryResult<ReviewedBatch>;
+  /** Fetches the review again. If it differs from the displayed one, displays it and resolves to false. */
+  verifyReview: () => Promise<boolean>;
 };
 
 async function previewRequest(request: BatchRequest, idempotencyKey: string): Promise<PreviewedRequest> {
@@ -22,7 +33,7 @@ async function previewRequest(request: BatchRequest, idempotencyKey: string): Pr
   return { request, preview: data };
 }
 
-async function fetchReviewedBatch(request: BatchRequest, idempotencyKey: string): Promise<ReviewedBatch> {
+async function fetchPreviews(request: BatchRequest, idempotencyKey: string): Promise<Previews> {
   const withDuplicates = await previewRequest(request, idempotencyKey);
   const duplicatePhones = new Set(withDuplicates.preview.duplicatePhones);
   if (duplicatePhones.size === 0) return { withDuplicates, withoutDuplicates: withDuplicates };
@@ -35,11 +46,16 @@ async function fetchReviewedBatch(request: BatchRequest, idempotencyKey: string)
   return { withDuplicates, withoutDuplicates: await previewRequest(reducedRequest, idempotencyKey) };
 }
 
+/** Omits the timestamps that follow the server's clock, so that only a change that matters alters the result. */
+function serializeReview({ withDuplicates, noticeConflicts }: ReviewedBatch): string {
+  const { requestedAt, scheduledAt, ...preview } = withDuplicates.preview;
+  return JSON.stringify({ preview, sendTime: requestedAt && scheduledAt, noticeConflicts });
+}
+
 /** Previews the draft on the server, and again whenever the draft or `requestedAt` changes. */
-export function useReviewedBatch(
-  requestedAt: string | null,
-  isEnabled: boolean,
-): UseQueryResult<ReviewedBatch> {
+export function useReviewedBatch(requestedAt: string | null, isEnabled: boolean): Review {
+  const queryClient = useQueryClient();
+  const { utcOffset } = useAcademy();
   const draft = useDraftStore();
   const recipients = useRecipientStore((state) => state.recipients);
   const request = useMemo(
@@ -53,12 +69,36 @@ export function useReviewedBatch(
     [draft, recipients, requestedAt],
   );
 
-  return useQuery({
-    queryKey: ['reviewedBatch', request],
-    queryFn: () => fetchReviewedBatch(request, draft.idempotencyKey),
+  async function fetchReview(): Promise<ReviewedBatch> {
+    const previews = await fetchPreviews(request, draft.idempotencyKey);
+    const studentIds = previews.withDuplicates.preview.recipients.flatMap(
+      (recipient) => recipient.studentIds,
+    );
+    return { ...previews, noticeConflicts: await fetchNoticeConflicts(draft.notice, studentIds, utcOffset) };
+  }
+
+  const queryKey = ['reviewedBatch', request, draft.notice];
+  const query = useQuery({
+    queryKey,
+    queryFn: fetchReview,
     enabled: isEnabled,
     // The review must not change while the user reads it, and a retry must repeat the same request.
     staleTime: 'static',
     gcTime: 0,
   });
+
+  async function verifyReview(): Promise<boolean> {
+    try {
+      const currentReview = await fetchReview();
+      if (query.data && serializeReview(currentReview) === serializeReview(query.data)) return true;
+      queryClient.setQueryData(queryKey, currentReview);
+      return false;
+    } catch (error) {
+      // An unconfirmed attempt has created the batch, which repeating the request returns.
+      if (getApiError(error)?.code === 'idempotencyKeyReused') return true;
+      throw error;
+    }
+  }
+
+  return { query, verifyReview };
 }

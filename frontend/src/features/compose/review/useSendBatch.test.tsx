@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAddressee, buildBatchPreview } from '../../../../dev/testing/builders';
 import { getBodyInput, renderReview } from '../../../../dev/testing/compose';
 import type { FakeApi } from '../../../../dev/testing/fakeApi';
 import { advanceTime } from '../../../../dev/testing/render';
+import type { BatchPreviewResponse } from '../../../api/generated/types.gen';
 import { useDraftStore } from '../draftStore';
 
 const CONFIRM = 'Send to 1 recipient';
@@ -80,6 +82,43 @@ it('keeps the draft when the session has expired', async () => {
   expect(useDraftStore.getState().body).toBe(BODY);
 });
 
+describe('when the review has changed since it opened', () => {
+  const recipient = buildAddressee();
+  const movedToMorning = {
+    requestedAt: '2027-01-11T21:01:00+09:00',
+    scheduledAt: '2027-01-12T08:00:00+09:00',
+    adjustmentReason: 'outsideWindow',
+  } as const;
+
+  async function confirmAfterChange(changes: Partial<BatchPreviewResponse>) {
+    const rendered = await renderReview({ recipients: [recipient] });
+    rendered.api
+      .on('POST /batches/preview')
+      .reply(buildBatchPreview({ recipients: [recipient], ...changes }));
+    await rendered.pressButton(CONFIRM);
+    return rendered;
+  }
+
+  it.each([
+    ['a colleague has sent the same text', { duplicatePhones: [recipient.phone] }],
+    ['a student was renamed', { recipients: [{ ...recipient, studentNames: ['Minjee'] }] }],
+    ['the sending window has closed', movedToMorning],
+  ])('sends nothing if %s', async (_, changes) => {
+    const { api } = await confirmAfterChange(changes);
+
+    expect(screen.getByText(/^Not sent yet/)).toBeOnTheScreen();
+    expect(api.getRequests('POST /batches')).toHaveLength(0);
+  });
+
+  it('sends the new review on a second confirmation', async () => {
+    const { api, pressButton } = await confirmAfterChange(movedToMorning);
+
+    await pressButton('Schedule for Tue, Jan 12 · 08:00');
+
+    expect(api.getRequests('POST /batches')).toHaveLength(1);
+  });
+});
+
 describe('after a timeout', () => {
   it('says that trying again is safe', async () => {
     await renderAfterTimeout();
@@ -128,6 +167,12 @@ describe('after a timeout', () => {
 
         expect(screen.getByText(/earlier attempt did go through/)).toBeOnTheScreen();
         expect(screen.getByText(BODY)).toBeOnTheScreen();
+      });
+
+      it('does not report the edited draft as sent', async () => {
+        await sendEditedDraft();
+
+        expect(screen.getByRole('heading', { name: 'Nothing new was sent' })).toBeOnTheScreen();
       });
 
       it('keeps the edited draft under a new key', async () => {

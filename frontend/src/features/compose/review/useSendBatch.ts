@@ -18,13 +18,20 @@ type BatchSender = {
   send: () => void;
   isSending: boolean;
   sentBatch: SentBatch | undefined;
+  /** The last attempt sent nothing, because the review had changed. */
+  isOutdated: boolean;
   error: Error | null;
 };
 
-/** Sends `previewed` as it is. `onRefused` runs when the server rejects it as invalid. */
+type ReviewCallbacks = { verifyReview: () => Promise<boolean>; onRefused: () => void };
+
+/**
+ * Sends `previewed` as it is, provided that `verifyReview` resolves to true: a colleague's message, the roster,
+ * attendance or the clock may have changed since the review opened. `onRefused` runs when the request is invalid.
+ */
 export function useSendBatch(
   previewed: PreviewedRequest | null | undefined,
-  onRefused: () => void,
+  { verifyReview, onRefused }: ReviewCallbacks,
 ): BatchSender {
   const queryClient = useQueryClient();
   // `isPending` changes only on the next render, which is too late for the second tap of a double tap.
@@ -32,13 +39,20 @@ export function useSendBatch(
   const sendRef = useRef<() => void>(null);
 
   const mutation = useMutation({
-    async mutationFn({ request, preview }: PreviewedRequest): Promise<SentBatch> {
+    async mutationFn({ request, preview }: PreviewedRequest): Promise<SentBatch | null> {
+      if (!(await verifyReview())) return null;
+
       const headers = { 'Idempotency-Key': useDraftStore.getState().idempotencyKey };
       const { data: batch } = await createBatch({ body: request, headers });
       queryClient.setQueryData(getBatchQueryKey({ path: { batchId: batch.id } }), batch);
       return { batchId: batch.id, reviewedScheduledAt: preview.requestedAt ? preview.scheduledAt : null };
     },
-    onSuccess(): void {
+    onSuccess(sentBatch): void {
+      if (!sentBatch) {
+        isSubmittedRef.current = false;
+        void notificationAsync(NotificationFeedbackType.Warning);
+        return;
+      }
       void notificationAsync(NotificationFeedbackType.Success);
       void invalidateBatchQueries(queryClient);
     },
@@ -61,5 +75,11 @@ export function useSendBatch(
   // The toast's Retry outlives renders: it must send what the review shows now, and nothing once it has closed.
   useImperativeHandle(sendRef, () => send);
 
-  return { send, isSending: mutation.isPending, sentBatch: mutation.data, error: mutation.error };
+  return {
+    send,
+    isSending: mutation.isPending,
+    sentBatch: mutation.data ?? undefined,
+    isOutdated: mutation.data === null,
+    error: mutation.error,
+  };
 }
