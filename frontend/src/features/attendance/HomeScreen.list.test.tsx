@@ -19,6 +19,20 @@ const absentHajun = buildMathStudent('Hajun', { status: 'absent', version: 1 });
 const dropIn = buildMathStudent('Yuna', { classIds: [] });
 
 describe('Home list', () => {
+  it('is headed by the academy’s date', async () => {
+    await renderHomeScreen(createAttendanceApi([minji]));
+
+    expect(screen.getByText('Monday, Jan 11')).toBeOnTheScreen();
+  });
+
+  it('shows the name, class, time of the last change and status on a card', async () => {
+    const student = buildMathStudent('Yuna', { status: 'late', changedAt: '2027-01-11T06:38:00Z' });
+
+    await renderHomeScreen(createAttendanceApi([student]));
+
+    expect(screen.getByTestId('student-card')).toHaveTextContent(/Yuna.*Math A · 15:38.*Late/);
+  });
+
   it('orders the classes by start time', async () => {
     const englishStudent = buildMathStudent('Jiwoo', { classIds: [ENGLISH.classId] });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 
 import { buildAttendanceRecord, TODAY } from '../../../dev/testing/builders';
 import {
@@ -11,6 +12,8 @@ import {
   renderHomeScreen,
 } from '../../../dev/testing/home';
 import { advanceTime } from '../../../dev/testing/render';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 
 const UPDATE_ROUTE = 'PUT /attendance/{studentId}';
 const BULK_ROUTE = 'POST /attendance/bulk';
@@ -65,6 +68,15 @@ describe('marking a student', () => {
 
     expect(getCardLabels()).toEqual(['Minji, Arrived']);
     expect(screen.getByLabelText('Arrived, 1')).toBeOnTheScreen();
+  });
+
+  it('is confirmed by haptic feedback', async () => {
+    const { selectStatus } = await renderHomeScreen(createAttendanceApi([minji]));
+    jest.mocked(impactAsync).mockClear();
+
+    await selectStatus('Minji', 'Arrived');
+
+    expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
   it('sends the date and the displayed status', async () => {

@@ -23,6 +23,16 @@ it('opens Home after signing in', async () => {
   expect(await screen.findByLabelText(/^Home/)).toBeOnTheScreen();
 });
 
+it('offers no sign-up', async () => {
+  await renderApp({ isSignedIn: false });
+
+  expect(screen.getByText(/issued by your academy administrator/)).toBeOnTheScreen();
+  expect(screen.getAllByRole(/button|link/)).toEqual([
+    screen.getByRole('button', { name: 'Show password' }),
+    screen.getByRole('button', { name: 'Sign in' }),
+  ]);
+});
+
 it('trims the academy code and the username, but not the password', async () => {
   const { user, api } = await renderApp({ isSignedIn: false });
 
