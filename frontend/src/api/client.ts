@@ -1,4 +1,4 @@
-import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { AxiosError, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { isOnline } from './connection';
 import { client } from './generated/client.gen';
@@ -24,8 +24,24 @@ function rejectOfflineWrite(config: InternalAxiosRequestConfig): InternalAxiosRe
   return config;
 }
 
+/**
+ * React Native on Android reports OkHttp's call timeout as a network error, with the exception's message
+ * as the response text: https://github.com/react/react-native/issues/55081
+ */
+function relabelAndroidTimeout(error: unknown): never {
+  if (
+    isAxiosError(error) &&
+    error.code === AxiosError.ERR_NETWORK &&
+    error.request?.responseText === 'timeout'
+  ) {
+    error.code = AxiosError.ETIMEDOUT;
+  }
+  throw error;
+}
+
 client.setConfig({ timeout: REQUEST_TIMEOUT_MS });
 httpClient.interceptors.request.use(rejectOfflineWrite);
+httpClient.interceptors.response.use(null, relabelAndroidTimeout);
 
 export function setApiUrl(apiUrl: string): void {
   client.setConfig({ baseURL: apiUrl });
