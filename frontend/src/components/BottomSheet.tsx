@@ -19,10 +19,16 @@ const RESTORE_DELAY_MS = 400;
 type Props = ModalProps & { title?: string; children: ReactNode; testID?: string };
 
 export function BottomSheet(props: Props): ReactElement {
-  const { isVisible, onClose, onHidden } = props;
+  const { isVisible, onClose, onShown, onHidden } = props;
   const insets = useSafeAreaInsets();
   return (
-    <ModalFrame placement="bottom" isVisible={isVisible} onClose={onClose} onHidden={onHidden}>
+    <ModalFrame
+      placement="bottom"
+      isVisible={isVisible}
+      onClose={onClose}
+      onShown={onShown}
+      onHidden={onHidden}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

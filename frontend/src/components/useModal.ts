@@ -1,7 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-export type ModalProps = { isVisible: boolean; onClose: () => void; onHidden?: () => void };
+export type ModalProps = {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Focus a field here: on Android `autoFocus` runs before the modal's window can open the keyboard. */
+  onShown?: () => void;
+  onHidden?: () => void;
+};
 
 export type ModalController = {
   open: () => void;

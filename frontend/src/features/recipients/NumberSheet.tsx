@@ -28,12 +28,15 @@ const numberFormSchema = z.object({
 export function NumberSheet({ sheet, onComplete }: Props): ReactElement {
   const { t } = useTranslation();
   const [addedCount, setAddedCount] = useState(0);
-  const { control, clearErrors, handleSubmit, reset, setError, setValue } = useForm({
+  const { control, clearErrors, handleSubmit, reset, setError, setFocus, setValue } = useForm({
     resolver: zodResolver(numberFormSchema, { error: () => t('recipients.number.invalid') }),
     defaultValues: { numbers: '' },
     reValidateMode: 'onSubmit',
   });
-  const { field, fieldState } = useController({ control, name: 'numbers' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'numbers' });
 
   function addNumbers({ numbers: { phones, invalidEntries } }: z.output<typeof numberFormSchema>): void {
     const { entries, addRecipients } = useRecipientStore.getState();
@@ -57,33 +60,33 @@ export function NumberSheet({ sheet, onComplete }: Props): ReactElement {
   }
 
   function changeText(text: string): void {
-    field.onChange(text);
+    onChange(text);
     clearErrors();
     setAddedCount(0);
   }
 
   return (
-    <BottomSheet {...sheet.props} title={t('recipients.number.title')}>
+    <BottomSheet {...sheet.props} title={t('recipients.number.title')} onShown={() => setFocus('numbers')}>
       <View style={styles.form}>
         {addedCount > 0 && (
           <Notice tone="success" message={t('recipients.number.added', { count: addedCount })} />
         )}
         <TextField
+          ref={ref}
           label={t('recipients.number.label')}
           placeholder={t('recipients.number.placeholder')}
           hint={t('recipients.number.hint')}
           error={fieldState.error?.message}
-          value={field.value}
+          value={value}
           onChangeText={changeText}
           keyboardType="phone-pad"
           autoComplete="off"
-          autoFocus
           multiline
           style={styles.input}
         />
         <Button
           label={t('recipients.number.add')}
-          disabled={field.value.trim() === ''}
+          disabled={value.trim() === ''}
           onPress={() => void handleSubmit(addNumbers)()}
         />
       </View>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { buildGuardian, buildStudent } from '../../../dev/testing/builders';
 import { getButton } from '../../../dev/testing/queries';
@@ -105,6 +106,17 @@ describe('manual entry', () => {
 
     expect(getButton('Remove 010-2345-6789')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Mobile number')).toBeNull();
+  });
+
+  it('focuses the field once the sheet has opened', async () => {
+    const { user } = await renderBar();
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await user.press(getButton('Number'));
+    await advanceTime(1000);
+    await advanceTime(0);
+
+    expect(focusInput).toHaveBeenCalledTimes(1);
   });
 
   it('refuses a landline and says what to enter', async () => {
