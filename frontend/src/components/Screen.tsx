@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme';
-import { setToastInset } from './Toast';
+import { setToastInsets } from './Toast';
 
 type Props = {
   children: ReactNode;
@@ -15,7 +15,7 @@ type Props = {
   banner?: ReactNode;
   /** Pinned to the bottom, and above the keyboard while it is open. */
   footer?: ReactNode;
-  /** Scrolls the children inside the gutter. Otherwise they fill the screen without padding. */
+  /** Scrolls the children inside the gutter, following the cursor. Otherwise they fill the screen unpadded. */
   isScrollable?: boolean;
   testID?: string;
 };
@@ -31,21 +31,22 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const isFocused = useIsFocused();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
   // The tab bar already covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
-  const toastInset = (tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0);
+  const barHeight = tabBarHeight ?? insets.bottom;
+  const footerHeight = footer ? measuredFooterHeight : 0;
 
   useEffect(() => {
-    if (isFocused) setToastInset(toastInset);
-  }, [isFocused, toastInset]);
+    if (isFocused) setToastInsets({ barHeight, footerHeight });
+  }, [isFocused, barHeight, footerHeight]);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={isFocused}
-      keyboardVerticalOffset={-bottomInset}
+      // A hidden screen skips the layout work. `enabled={false}` would keep its last padding instead of none.
+      keyboardVerticalOffset={isFocused ? -bottomInset : -Infinity}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -55,14 +56,22 @@ export function Screen({
       <View style={styles.banner}>{banner}</View>
       {header}
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.lg}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+          testID="screen-content"
+        >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.content}>{children}</View>
       )}
       {footer ? (
-        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
+        <View
+          onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
           {footer}
         </View>
       ) : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
 
@@ -24,11 +25,14 @@ export type ToastOptions = {
   action?: { label: string; onPress: () => void };
 };
 
-const useInsetStore = create(() => ({ inset: 0 }));
+/** The keyboard covers the tab bar or the safe area (`barHeight`), and lifts the footer. */
+type ToastInsets = { barHeight: number; footerHeight: number };
 
-/** `inset` is the height of the focused screen's tab bar and footer, which a toast must not cover. */
-export function setToastInset(inset: number): void {
-  useInsetStore.setState({ inset });
+const useInsetStore = create<ToastInsets>(() => ({ barHeight: 0, footerHeight: 0 }));
+
+/** `insets` describe the bottom of the focused screen, which a toast must not cover. */
+export function setToastInsets(insets: ToastInsets): void {
+  useInsetStore.setState(insets);
 }
 
 /** Replaces the visible toast, if there is one. */
@@ -46,10 +50,12 @@ export function hideToast(): void {
 }
 
 function Toast({ message, kind = 'info', action }: ToastOptions): ReactElement {
-  // A margin follows the inset while the toast is visible; the library reads `bottomOffset` only in `show`.
-  const inset = useInsetStore((state) => state.inset);
+  const { barHeight, footerHeight } = useInsetStore();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // The library reads `bottomOffset` only in `show`, and avoids the keyboard only on iOS.
+  const marginBottom = Math.max(barHeight, keyboardHeight) + footerHeight;
   return (
-    <View style={[styles.toast, { marginBottom: inset }]} testID="toast">
+    <View style={[styles.toast, { marginBottom }]} testID="toast">
       <Icon size={18} {...KIND_ICONS[kind]} />
       <Text variant="label" color={colors.textOnDark} style={styles.message}>
         {message}
@@ -73,7 +79,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <ToastMessage config={TOAST_CONFIG} type="app" position="bottom" bottomOffset={spacing.md} />;
+  return (
+    <ToastMessage
+      config={TOAST_CONFIG}
+      type="app"
+      position="bottom"
+      bottomOffset={spacing.md}
+      avoidKeyboard={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -53,7 +53,7 @@ describe('editor', () => {
     mockKeyboardState.mockImplementation(defaultImplementation);
 
     expect(screen.getByLabelText('0 of 90 bytes')).toBeOnTheScreen();
-    expect(within(screen.getByTestId('compose-content')).queryByLabelText('0 of 90 bytes')).toBeNull();
+    expect(within(screen.getByTestId('screen-content')).queryByLabelText('0 of 90 bytes')).toBeNull();
   });
 
   it('offers a title once the message becomes an LMS', async () => {

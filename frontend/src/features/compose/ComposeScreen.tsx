@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ensureOnline, useIsOnline } from '../../api/connection';
@@ -10,7 +10,6 @@ import {
   Button,
   ButtonRow,
   confirmAction,
-  listContentStyle,
   OfflineBanner,
   Screen,
   showToast,
@@ -19,7 +18,6 @@ import {
   useModal,
 } from '../../components';
 import { useAcademy } from '../../session/account';
-import { spacing } from '../../theme';
 import { RecipientBar } from '../recipients/RecipientBar';
 import { useRecipientStore } from '../recipients/recipientStore';
 import { findDraftProblem } from './draftRules';
@@ -58,8 +56,6 @@ export function ComposeScreen(): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scheduleSheet = useModal();
   const bodyInputRef = useRef<BodyInputHandle>(null);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const editorOffsetRef = useRef(0);
 
   /** Runs `action` if the draft can be sent, and otherwise says what to fix. */
   function continueIfSendable(action: () => void): void {
@@ -78,18 +74,12 @@ export function ComposeScreen(): ReactElement {
     navigation.navigate('Review', { requestedAt });
   }
 
-  /** The keyboard shrinks the scroll view, which would leave the editor below the recipients, out of view. */
-  function scrollToFocusedEditor(): void {
-    if (isKeyboardVisible && bodyInputRef.current?.isFocused()) {
-      scrollViewRef.current?.scrollTo({ y: editorOffsetRef.current, animated: false });
-    }
-  }
-
   // The toolbar moves to the pinned footer while the keyboard could cover the end of the editor.
   const toolbar = <EditorToolbar onInsertText={(text) => bodyInputRef.current?.insertAtCursor(text)} />;
 
   return (
     <Screen
+      isScrollable
       banner={<OfflineBanner isOffline={!isOnline} />}
       header={<TabHeader title={t('compose.title')} action={<ClearButton />} />}
       footer={
@@ -111,19 +101,9 @@ export function ComposeScreen(): ReactElement {
         </>
       }
     >
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedEditor}
-        testID="compose-content"
-        contentContainerStyle={[listContentStyle, styles.content]}
-      >
-        <RecipientBar />
-        <NoticeChips />
-        <View onLayout={({ nativeEvent }) => (editorOffsetRef.current = nativeEvent.layout.y)}>
-          <MessageEditor bodyInputRef={bodyInputRef} toolbar={!isKeyboardVisible && toolbar} />
-        </View>
-      </ScrollView>
+      <RecipientBar />
+      <NoticeChips />
+      <MessageEditor bodyInputRef={bodyInputRef} toolbar={!isKeyboardVisible && toolbar} />
       <BottomSheet {...scheduleSheet.props} title={t('compose.scheduleSheet.title')}>
         <ScheduleForm
           initialRequestedAt={null}
@@ -133,7 +113,3 @@ export function ComposeScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-});

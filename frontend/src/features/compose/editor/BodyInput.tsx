@@ -8,7 +8,7 @@ import { setDraftBody, useDraftStore } from '../draftStore';
 
 type Selection = { start: number; end: number };
 
-export type BodyInputHandle = { isFocused: () => boolean; insertAtCursor: (text: string) => void };
+export type BodyInputHandle = { insertAtCursor: (text: string) => void };
 
 type Props = { ref: Ref<BodyInputHandle> };
 
@@ -34,7 +34,6 @@ export function BodyInput({ ref }: Props): ReactElement {
   }
 
   useImperativeHandle(ref, () => ({
-    isFocused: () => inputRef.current?.isFocused() ?? false,
     insertAtCursor(text: string): void {
       const { start, end } = selectionRef.current ?? { start: body.length, end: body.length };
       const cursorIndex = start + text.length;
