@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
@@ -77,6 +78,8 @@ export type TextVariant = keyof typeof typography;
 /** Returns true after a load error too, so that the app starts with the system font. */
 export function useFontsLoaded(): boolean {
   const [isLoaded, error] = useFonts({
+    // Otherwise each icon renders empty, and shifts its row, until it has loaded the font itself.
+    ...Feather.font,
     [fonts.regular]: require('pretendard/dist/public/static/Pretendard-Regular.otf'),
     [fonts.semiBold]: require('pretendard/dist/public/static/Pretendard-SemiBold.otf'),
     [fonts.bold]: require('pretendard/dist/public/static/Pretendard-Bold.otf'),
