@@ -32,7 +32,8 @@ const FORMATS = {
   ko: { locale: ko, longDate: 'M월 d일 EEEE', shortDate: 'M월 d일 (EEE)', month: 'yyyy년 M월' },
 };
 
-function toInstant(date: DateInput, utcOffset: string): Date {
+/** A calendar date becomes midnight of that day at `utcOffset`. */
+export function toInstant(date: DateInput, utcOffset: string): Date {
   const isCalendarDate = typeof date === 'string' && CALENDAR_DATE_PATTERN.test(date);
   return new Date(isCalendarDate ? `${date}T00:00:00${utcOffset}` : date);
 }

@@ -1,4 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { Card, IconButton, Text, TextButton } from '../../components';
-import { toAcademyDate, toAcademyTime, useDateFormatter } from '../../i18n/dates';
+import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
 import { getMonth } from './batchRules';
@@ -50,8 +52,7 @@ export function MonthCalendar({ month, onMonthChange, ...days }: Props): ReactEl
   const currentMonth = getMonth(days.today);
 
   function shiftMonth(monthCount: number): void {
-    const shiftedTime = addMonths(toAcademyTime(firstDate, utcOffset), monthCount);
-    onMonthChange(getMonth(toAcademyDate(shiftedTime, utcOffset)));
+    onMonthChange(format(addMonths(parseISO(firstDate), monthCount), 'yyyy-MM'));
   }
 
   return (
