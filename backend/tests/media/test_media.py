@@ -1,3 +1,4 @@
+import struct
 from datetime import timedelta
 
 import pytest
@@ -46,6 +47,12 @@ def test_file_that_is_not_a_whole_jpeg_is_refused(client, session, data):
 
     assert (response.status_code, response.json()["code"]) == (422, "invalidImage")
     assert session.scalar(select(MediaImage)) is None
+
+
+def test_header_that_declares_billions_of_pixels_is_refused(client):
+    data = JPEG_DATA.replace(struct.pack(">HH", 300, 400), struct.pack(">HH", 60_000, 60_000), 1)
+
+    assert upload_image(client, data).json()["code"] == "invalidImage"
 
 
 def test_upload_is_refused_without_an_mms_subscription(client, factory, academy):
