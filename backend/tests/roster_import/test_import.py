@@ -173,6 +173,24 @@ def test_preview_reports_a_stored_guardian_that_the_file_omits(importer):
     assert (warning.problem, warning.value) == (RowProblem.GUARDIAN_KEPT, "아버지 010-5550-1002")
 
 
+@pytest.mark.usefixtures("student")
+@pytest.mark.parametrize(
+    ("class_cell", "expected_warnings"),
+    [("영어 B", [(RowProblem.CLASS_KEPT, "수학 A")]), ("영어 B/수학a", []), ("", [])],
+    ids=["moved", "added", "not given"],
+)
+def test_preview_reports_a_stored_class_that_the_file_omits(importer, class_cell, expected_warnings):
+    warnings = importer.preview_rows(f"한서윤,{class_cell},010-5550-1001,,").warnings
+
+    assert [(warning.problem, warning.value) for warning in warnings] == expected_warnings
+
+
+def test_preview_reports_a_note_in_a_new_students_name(importer):
+    [warning] = importer.preview_rows("한서윤(미납),수학 A,010-5550-1001,,").warnings
+
+    assert (warning.problem, warning.value) == (RowProblem.NOTE_IN_NAME, "한서윤(미납)")
+
+
 def test_rows_for_each_parent_update_one_stored_student(importer):
     importer.import_rows("한서윤,수학 A,010-5550-1001,010-5550-1002,")
 
@@ -199,6 +217,7 @@ def test_import_keeps_a_personal_name_that_the_file_lacks(importer):
         (True, "퇴원", False),
         (True, "휴원", False),
         (False, "재원", True),
+        (False, "신규", True),
         (False, "", False),
         (True, "", True),
     ],

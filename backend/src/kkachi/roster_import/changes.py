@@ -37,9 +37,15 @@ class StudentChange:
 
     @property
     def unlisted_guardians(self) -> list[StoredGuardian]:
-        """The stored guardians that the file does not list and the change leaves in place."""
+        """The stored guardians that the file does not list and the change does not replace."""
         handled_phones = self.entry.phones | {update.stored.phone for update in self.guardian_updates}
         return [guardian for guardian in self.student.guardians if guardian.phone not in handled_phones]
+
+    @property
+    def unlisted_class_names(self) -> list[str]:
+        return [
+            name for name in self.student.class_names if build_name_key(name) not in self.entry.class_keys
+        ]
 
 
 def build_change(entry: StudentEntry, student: StoredStudent, *, replace_numbers: bool) -> StudentChange:

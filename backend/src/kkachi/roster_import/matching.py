@@ -28,7 +28,7 @@ class Choice:
 
     @property
     def key(self) -> str:
-        """Names the student and the replaced numbers, so an answer lapses when the roster changes them."""
+        """Names the student and the replaced numbers, so a change to either invalidates an answer."""
         if self.change is None:
             return self.action
         replaced_phones = [

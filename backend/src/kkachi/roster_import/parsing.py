@@ -35,7 +35,7 @@ from kkachi.validation import InvalidValueError, ValueErrorCode, normalize_name,
 
 ACTIVE_BY_STATUS: dict[str, bool | None] = {
     "": None,
-    **dict.fromkeys(["재원", "재원생", "재원중", "active", "enrolled"], True),
+    **dict.fromkeys(["재원", "재원생", "재원중", "신규", "active", "enrolled"], True),
     **dict.fromkeys(["휴원", "휴원생", "휴원중", "퇴원", "퇴원생", "inactive", "paused", "withdrawn"], False),
 }
 DEFAULT_GUARDIAN_NAME_BY_ROLE = {

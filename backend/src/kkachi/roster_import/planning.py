@@ -1,8 +1,9 @@
 """Builds the plan that the preview shows and the confirmation applies. It reads and writes nothing."""
 
 import hashlib
+import re
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field, replace
 
 from pydantic import BaseModel
@@ -15,6 +16,9 @@ from kkachi.roster_import.matching import Action, Question, match_entries
 from kkachi.roster_import.parsing import parse_table
 from kkachi.roster_import.problems import RowProblem, RowReport
 from kkachi.roster_import.stored_roster import StoredRoster
+
+# A note in the name cell, such as 김민지(미납), would replace the placeholder in every text.
+NOTE_PATTERN = re.compile(r"[(\[（/*※★☆]")
 
 
 class ImportSummary(BaseModel):
@@ -99,7 +103,7 @@ def build_plan(table: Table, roster: StoredRoster, answers: Mapping[int, str]) -
 
 
 def unify_class_names(entry: StudentEntry, class_name_by_key: dict[str, str]) -> StudentEntry:
-    """Spell each class as the roster does. A new class enters `class_name_by_key` as it is first spelt."""
+    """Replace each class name with the stored one. A new name is added to `class_name_by_key`."""
     class_names = [class_name_by_key.setdefault(build_name_key(name), name) for name in entry.class_names]
     return entry if class_names == entry.class_names else replace(entry, class_names=class_names)
 
@@ -120,6 +124,8 @@ def add_student(plan: ImportPlan, entry: StudentEntry, *, has_namesake: bool) ->
     plan.additions.append(entry)
     if has_namesake:
         plan.reports.append(entry.build_report(RowProblem.NAMESAKE_ON_ROSTER))
+    if NOTE_PATTERN.search(entry.name):
+        plan.reports.append(entry.build_report(RowProblem.NOTE_IN_NAME, entry.name))
     if not entry.guardians:
         plan.reports.append(entry.build_report(RowProblem.NO_GUARDIAN))
 
@@ -129,7 +135,17 @@ def add_change(plan: ImportPlan, change: StudentChange) -> None:
     entry = change.entry
     if entry.active is None and not change.student.active:
         plan.reports.append(entry.build_report(RowProblem.STAYS_INACTIVE))
-    elif entry.active is not False and entry.guardians:
+    elif entry.active is not False:
+        plan.reports.extend(report_unlisted_details(change))
+
+
+def report_unlisted_details(change: StudentChange) -> Iterator[RowReport]:
+    """An import removes no guardian or class. An entry that lists none says nothing about them."""
+    entry = change.entry
+    if entry.guardians:
         for guardian in change.unlisted_guardians:
-            description = f"{guardian.name} {format_phone(guardian.phone)}"
-            plan.reports.append(entry.build_report(RowProblem.GUARDIAN_KEPT, description))
+            yield entry.build_report(
+                RowProblem.GUARDIAN_KEPT, f"{guardian.name} {format_phone(guardian.phone)}"
+            )
+    if entry.class_names and change.unlisted_class_names:
+        yield entry.build_report(RowProblem.CLASS_KEPT, ", ".join(change.unlisted_class_names))

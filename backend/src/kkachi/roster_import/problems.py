@@ -64,6 +64,7 @@ class RowProblem(Enum):
     INVALID_GUARDIAN_NAME = "“%(value)s” cannot be used as a guardian’s name, so it is left out."
     INVALID_CLASS_NAME = "“%(value)s” cannot be used as a class name, so it is left out."
     NO_GUARDIAN = "No guardian number, so no texts can be sent for this student."
+    NOTE_IN_NAME = "Texts will call this student “%(value)s”. Remove any note that parents should not read."
     NAMESAKE_IN_FILE = (
         "Row %(value)s has the same name but shares no number. Check whether it is one student."
     )
@@ -71,6 +72,7 @@ class RowProblem(Enum):
     MIXED_STATUS = "Another row says the student is enrolled, so this row is ignored."
     STAYS_INACTIVE = "The student is deactivated, and stays so unless the status is 재원."
     GUARDIAN_KEPT = "%(value)s is on the roster but not in the file, and will still receive texts."
+    CLASS_KEPT = "The student stays in %(value)s, which the file does not list, and still gets its texts."
 
 
 SKIPPING_PROBLEMS = frozenset(
