@@ -129,6 +129,18 @@ def test_a_guardian_is_removed_by_its_checkbox_or_by_clearing_it(console, client
     assert list_guardians(client) == [(str(student.guardians[1].id), PHONES[1])]
 
 
+@pytest.mark.parametrize(
+    ("phone", "is_sibling_named"), [(PHONES[1], True), (PHONES[0], False)], ids=["changed", "unchanged"]
+)
+def test_changing_a_number_names_the_sibling_who_still_has_it(console, factory, phone, is_sibling_named):
+    student = factory.create_student(phones=PHONES[:1])
+    factory.create_student("민준", phones=PHONES[:1])
+
+    response = edit_student(console, student, {"guardians.0.phone": phone})
+
+    assert ("The old number still gets the texts of 민준." in get_page_text(response)) is is_sibling_named
+
+
 def test_an_outdated_form_keeps_what_a_colleague_added(console, client, factory):
     student = factory.create_student(phones=[])
     path = f"/admin/students/{student.id}"

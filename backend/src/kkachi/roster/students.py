@@ -13,6 +13,7 @@ from kkachi.roster.classes import get_class
 from kkachi.roster.enrollments import end_enrollments, start_enrollments
 from kkachi.roster.models import Enrollment, Guardian, Student
 from kkachi.roster.publishing import commit_roster_change
+from kkachi.roster.search import find_students
 from kkachi.validation import InvalidValueError, MobileNumber, Name, ValueErrorCode
 
 
@@ -54,6 +55,14 @@ def update_student(session: Session, *, student: Student, edit: StudentEdit, tod
     lock_academy(session, student.academy_id)
     session.refresh(student)
     save_student(session, student, apply_stored_phones(edit, student), today=today)
+
+
+def list_students_with_old_phone(session: Session, *, student: Student, edit: StudentEdit) -> list[Student]:
+    """Return the active students who still have a number that the saved `edit` replaced."""
+    old_phones = {guardian.previous_phone for guardian in edit.guardians.values() if guardian.previous_phone}
+    old_phones -= {guardian.phone for guardian in student.guardians}
+    has_old_phone = Student.guardians.any(Guardian.phone.in_(old_phones))
+    return find_students(session, Student.active, has_old_phone, academy_id=student.academy_id)
 
 
 def apply_stored_phones(edit: StudentEdit, student: Student) -> StudentEdit:

@@ -109,10 +109,17 @@ def update_student(
     request: Request, form: SubmittedForm, student: PathStudent, session: DatabaseSession, today: Today
 ) -> Response:
     with form.collect_errors():
-        students.update_student(session, student=student, edit=parse_student_edit(form), today=today)
+        edit = parse_student_edit(form)
+        students.update_student(session, student=student, edit=edit, today=today)
     if form.errors:
         return render_form(request, session, form, academy_id=student.academy_id, student=student)
     notice = translate_text(request, "Saved %(name)s.", name=student.name)
+    if siblings := students.list_students_with_old_phone(session, student=student, edit=edit):
+        notice = translate_text(
+            request,
+            "Saved. The old number still gets the texts of %(names)s. Change it there too.",
+            names=", ".join(sibling.name for sibling in siblings),
+        )
     return redirect_to(request, f"{STUDENTS_PATH}/{student.id}", notice=notice)
 
 
