@@ -7,7 +7,7 @@ import { showErrorToast } from '../../api/errors';
 import { listStudents } from '../../api/generated/sdk.gen';
 import type { StudentResponse } from '../../api/generated/types.gen';
 import { confirmAction, showToast } from '../../components';
-import { toAcademyTime } from '../../i18n/dates';
+import { toInstant } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
 import { useAcademy } from '../../session/account';
 import { convertStudentsToRecipients } from '../recipients/conversions';
@@ -81,7 +81,7 @@ export function useOpenCompose(): OpenCompose {
     }
 
     const notice = buildNotice(
-      { kind: 'attendance', status, date: toAcademyTime(date, academy.utcOffset) },
+      { kind: 'attendance', status, date: toInstant(date, academy.utcOffset) },
       { academy, language },
     );
     const isOpened = await openDraft(notice, convertStudentsToRecipients(reachableStudents));
