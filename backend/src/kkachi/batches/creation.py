@@ -7,16 +7,16 @@ from uuid import UUID
 
 from celery import Celery
 from pydantic_core import to_json
-from sqlalchemy import func, literal, select, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
 from kkachi.auth.models import StaffAccount
 from kkachi.batches.addressees import resolve_addressees
-from kkachi.batches.history import get_batch, is_scheduled_between
+from kkachi.batches.duplicates import find_duplicate_phones
+from kkachi.batches.history import get_batch
 from kkachi.batches.message import Message, prepare_message, render_body
-from kkachi.batches.models import BatchState, MessageBatch, Recipient, RecipientStatus
+from kkachi.batches.models import BatchState, MessageBatch
 from kkachi.batches.schemas import Addressee, BatchPreviewResponse, BatchRequest, BatchResponse
 from kkachi.batches.send_time import SendTime, plan_send_time
 from kkachi.delivery.jobs import enqueue_senders
@@ -65,7 +65,13 @@ def preview_batch(
         requested_at=plan.send_time.requested_at,
         scheduled_at=plan.send_time.scheduled_at,
         adjustment_reason=plan.send_time.adjustment_reason,
-        duplicate_phones=find_duplicate_phones(session, academy=academy, plan=plan),
+        duplicate_phones=find_duplicate_phones(
+            session,
+            academy=academy,
+            day=academy.get_local_date(plan.send_time.scheduled_at),
+            body=plan.message.body,
+            addressees=plan.addressees,
+        ),
     )
 
 
@@ -166,38 +172,3 @@ def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now:
             "next_attempt_at": now if plan.is_immediate else None,
         },
     )
-
-
-def find_duplicate_phones(session: Session, *, academy: Academy, plan: BatchPlan) -> list[str]:
-    day_start, day_end = academy.get_day_range(academy.get_local_date(plan.send_time.scheduled_at))
-    bodies_by_phone = {
-        addressee.phone: render_body(plan.message.body, addressee.student_names)
-        for addressee in plan.addressees
-    }
-    day_texts = (
-        select(Recipient.phone)
-        .join(Recipient.batch)
-        .where(
-            is_scheduled_between(academy, day_start, day_end),
-            Recipient.status.in_([RecipientStatus.SCHEDULED, RecipientStatus.SENT]),
-        )
-    )
-    phones = set(
-        session.scalars(
-            day_texts.where(
-                Recipient.rendered_body == literal(bodies_by_phone, JSONB).op("->>")(Recipient.phone)
-            )
-        )
-    )
-
-    # A text that named two siblings also covers each of them, although its rendered body differs.
-    student_ids_by_phone = {addressee.phone: set(addressee.student_ids) for addressee in plan.addressees}
-    sibling_texts = session.execute(
-        day_texts.add_columns(Recipient.student_ids).where(
-            MessageBatch.body == plan.message.body, func.cardinality(Recipient.student_ids) > 1
-        )
-    )
-    for phone, named_student_ids in sibling_texts:
-        if phone in student_ids_by_phone and student_ids_by_phone[phone].issubset(named_student_ids):
-            phones.add(phone)
-    return sorted(phones)
