@@ -27,7 +27,7 @@
           {{ _("Only the sheet “%(name)s” is read.", name=table.sheet.name) }}
         {% endif %}
         {{ _("The header is in row %(number)s.", number=table.header.number) if table.header.cells else _("There is no header.") }}
-        {{ ngettext("%(num)s row of data.", "%(num)s rows of data.", table.data_rows|length) }}
+        {{ ngettext("The file has %(num)s row of data.", "The file has %(num)s rows of data.", table.data_rows|length) }}
       </span>
       <span class="summary-action">{{ _("Change sheet or header") if table.sheet.all_sheet_names|length > 1 else _("Change header") }}</span>
     </summary>

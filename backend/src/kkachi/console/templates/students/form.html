@@ -35,7 +35,7 @@
       <section class="section stack">
         <div>
           <h2>{{ _("Guardians") }}</h2>
-          <p class="caption">{{ _("Each guardian gets this student's texts. A text already scheduled to a number that you change or remove is not sent.") }}</p>
+          <p class="caption">{{ _("Each guardian gets this student’s texts. A text already scheduled to a number that you change or remove is not sent.") }}</p>
         </div>
         {# Rows after the last one in use are collapsed. #}
         {% set visible = namespace(count=2) %}
