@@ -1,4 +1,4 @@
-"""FastAPI dependencies that hand the process's resources to a route."""
+"""FastAPI dependencies that provide the process's resources to a route."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager

@@ -72,7 +72,7 @@ def test_decomposed_hangul_password_matches(sign_in, factory):
 
 
 @pytest.mark.parametrize("username", ["sera", "nobody"])
-def test_repeated_failures_get_429_with_the_waiting_time(sign_in, username):
+def test_repeated_failures_get_429_with_the_retry_delay(sign_in, username):
     fail_sign_in(sign_in, MAX_ATTEMPT_COUNT, username=username)
 
     response = sign_in(username=username)
@@ -95,7 +95,7 @@ def test_successful_sign_in_clears_the_failure_count(sign_in):
     assert sign_in().status_code == 200
 
 
-def test_password_reset_lifts_the_limit(sign_in, factory, staff, settings):
+def test_password_reset_clears_the_failure_count(sign_in, factory, staff, settings):
     fail_sign_in(sign_in, MAX_ATTEMPT_COUNT)
     factory.update_row(staff.auth_user, password_hash=hash_password("a new password", settings))
 

@@ -97,7 +97,13 @@ def test_send_now_starts_in_the_request(client, session):
     assert session.scalar(select(Recipient.next_attempt_at)) == datetime.fromisoformat(batch["scheduledAt"])
 
 
-def test_saturday_send_is_stored_for_monday_with_its_original_time(client, session, factory, academy):
+def test_send_now_enqueues_a_sender_without_the_dispatcher(client, resources):
+    client.post("/batches", json=build_batch_request())
+
+    assert resources.redis.llen(f"{resources.settings.redis_key_prefix}celery") == 1
+
+
+def test_saturday_send_is_stored_for_monday_with_its_original_time(client, factory, academy):
     factory.update_row(academy, send_window_start=time(8), send_window_end=time(21), weekend_sending=False)
 
     batch = client.post("/batches", json=build_batch_request(requestedAt="2027-01-16T07:00:00+09:00")).json()
@@ -105,7 +111,12 @@ def test_saturday_send_is_stored_for_monday_with_its_original_time(client, sessi
     assert batch["state"] == "scheduled"
     assert datetime.fromisoformat(batch["requestedAt"]) == datetime.fromisoformat("2027-01-16T07:00:00+09:00")
     assert datetime.fromisoformat(batch["scheduledAt"]) == datetime.fromisoformat("2027-01-18T08:00:00+09:00")
-    assert session.scalar(select(Recipient.next_attempt_at)) is None
+
+
+def test_recipient_of_a_scheduled_batch_is_not_due(client, session):
+    client.post("/batches", json=build_batch_request(requestedAt="2027-01-12T10:00:00+09:00"))
+
+    assert session.scalars(select(Recipient.next_attempt_at)).one() is None
 
 
 @pytest.mark.parametrize("requested_at", ["2027-01-12T01:00:00Z", "2027-01-13T00:59:00+23:59"])

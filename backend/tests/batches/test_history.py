@@ -69,6 +69,21 @@ def test_day_pages_list_every_recipient_once_with_the_latest_batch_first(client,
     assert len({row["id"] for row in rows}) == 450
 
 
+@pytest.mark.parametrize(
+    ("timestamp", "expected_count"),
+    [
+        ("2027-01-10T23:59:59+09:00", 0),
+        ("2027-01-11T00:00:00+09:00", 1),
+        ("2027-01-11T23:59:59+09:00", 1),
+        ("2027-01-12T00:00:00+09:00", 0),
+    ],
+)
+def test_day_of_recipients_is_the_academys_day(client, factory, timestamp, expected_count):
+    factory.create_batch(scheduled_at=datetime.fromisoformat(timestamp))
+
+    assert len(client.get("/recipients?date=2027-01-11").json()["items"]) == expected_count
+
+
 def test_day_recipients_are_filtered_by_status(client, create_batch_at):
     create_batch_at("2027-01-11T10:00:00+09:00", recipients=[SENT, FAILED])
 
@@ -77,7 +92,7 @@ def test_day_recipients_are_filtered_by_status(client, create_batch_at):
     assert [row["status"] for row in rows] == ["failed"]
 
 
-def test_lists_leave_out_another_academy(client, factory, create_batch_at):
+def test_lists_exclude_another_academy(client, factory, create_batch_at):
     create_batch_at("2027-01-11T10:00:00+09:00", staff=factory.create_staff(academy=factory.create_academy()))
 
     assert client.get("/batches", params={"month": "2027-01"}).json() == []

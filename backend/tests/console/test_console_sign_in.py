@@ -54,6 +54,11 @@ def test_a_refused_sign_in_says_why(browser, factory, fields, expected_status, e
 
     assert response.status_code == expected_status
     assert expected_text in get_page_text(response)
+
+
+def test_a_staff_accounts_right_password_starts_no_session(browser, factory):
+    sign_in(browser, username=factory.create_staff().auth_user.username)
+
     assert browser.get("/admin/").url.path == SIGN_IN_PATH
 
 

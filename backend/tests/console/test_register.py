@@ -184,7 +184,7 @@ def test_the_download_follows_the_class_filter(console, factory, student):
     assert [row["Name"].value for row in download_rows(console, class_id=academy_class.id)] == ["서준"]
 
 
-def test_the_download_leaves_out_other_academies(console, factory):
+def test_the_download_excludes_other_academies(console, factory):
     factory.create_student(academy=factory.create_academy())
 
     assert download_rows(console) == []

@@ -51,7 +51,7 @@ def test_translations_keep_their_placeholders(korean_messages):
     assert mismatched_ids == []
 
 
-def test_catalogues_agree_on_a_string_that_they_share(korean_messages):
+def test_catalogs_agree_on_a_string_that_they_share(korean_messages):
     translations_by_id = defaultdict(set)
     for message in korean_messages:
         translations_by_id[message.id].add(message.string)

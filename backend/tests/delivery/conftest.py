@@ -47,7 +47,7 @@ def run_sender(resources, session, set_gateway_settings):
 
 @pytest.fixture
 def run_delivery(run_dispatcher, run_sender):
-    """Do in this process, on the test's clock, what a worker does after one tick of beat."""
+    """Do in this process, on the test's clock, what a worker does for one dispatcher run."""
 
     def run_delivery():
         run_dispatcher()

@@ -57,9 +57,14 @@ def test_gateway_text_is_stored_as_one_bounded_line(session, batch, message_id, 
     assert load_recipients(session, batch)[0].gateway_detail == "결번 " + "x" * 496
 
 
+def test_batch_is_sending_while_a_report_is_missing(session, batch, message_id, post_report):
+    post_report({"messageId": message_id, "action": "delivered"})
+
+    assert load_state(session, batch) == "sending"
+
+
 def test_batch_is_done_after_its_last_report(session, batch, message_id, gateway, post_report):
     post_report({"messageId": message_id, "action": "delivered"})
-    assert load_state(session, batch) == "sending"
 
     post_report({"messageId": gateway.texts[1].message_id, "action": "failed"})
 

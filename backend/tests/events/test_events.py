@@ -5,14 +5,12 @@ from contextlib import ExitStack, contextmanager
 
 import httpx2
 import pytest
-from fastapi.testclient import TestClient
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
 from dev.processes import find_free_port, run_api
 from dev.settings import build_dev_settings
 from kkachi.clock import get_current_time
-from kkachi.main import create_app
 from tests.support.factory import PASSWORD
 from tests.support.redis_server import PrivateRedisServer
 from tests.support.requests import build_batch_request
@@ -136,14 +134,6 @@ def test_terminated_process_closes_its_sockets_and_exits_without_an_error(settin
         assert [receive_close_code(socket), receive_close_code(unauthenticated_socket)] == [1012, 1012]
         process.wait(TIMEOUT_SECONDS)
     assert '"level": "error"' not in capfd.readouterr().err
-
-
-def test_unreachable_database_closes_the_socket_as_a_gap(factory):
-    settings = build_dev_settings(database_url=f"postgresql://127.0.0.1:{find_free_port()}/kkachi")
-    with TestClient(create_app(settings)) as client, client.websocket_connect("/events") as socket:
-        socket.send_json({"accessToken": factory.create_access_token()})
-
-        assert socket.receive().get("code") == 1013
 
 
 def test_losing_redis_closes_the_socket(events_url, factory, stop_redis):

@@ -67,7 +67,7 @@ def test_read_sheet_writes_a_numeric_cell_as_digits():
         ([["아이", "비상망"], ["한서윤", "010-5550-1001"]], "첫째"),
     ],
 )
-def test_read_table_passes_over_a_sheet_without_a_header_or_a_number(first_rows, expected):
+def test_read_table_skips_a_sheet_without_a_header_or_a_number(first_rows, expected):
     assert read_table(build_workbook(첫째=first_rows, 원생=CELLS), ImportOptions()).sheet.name == expected
 
 

@@ -1,4 +1,4 @@
-"""The console's source strings and their Korean catalogues."""
+"""The console's source strings and their Korean catalogs."""
 
 from pathlib import Path
 
@@ -27,6 +27,6 @@ def extract_source_messages():
 def read_korean_messages():
     messages = []
     for path in LOCALES_DIRECTORY.glob("ko/*.po"):
-        with path.open("rb") as catalogue_file:
-            messages += [message for message in read_po(catalogue_file, locale="ko") if message.id]
+        with path.open("rb") as catalog_file:
+            messages += [message for message in read_po(catalog_file, locale="ko") if message.id]
     return messages

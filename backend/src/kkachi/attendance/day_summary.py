@@ -32,10 +32,6 @@ class DaySummary:
     last_leaving_time: time | None = None
 
     @property
-    def is_present(self) -> bool:
-        return self.arrival_status in PRESENT_STATUSES
-
-    @property
     def leaving_time(self) -> time | None:
         return self.last_leaving_time if self.has_left else None
 

@@ -20,7 +20,7 @@ logger = structlog.get_logger()
 def build_attempt_key(
     settings: Settings, *, academy_id: UUID, username: str, password_hash: str | None
 ) -> str:
-    # The key depends on `password_hash`, so a password reset lifts the limit.
+    # The key depends on `password_hash`, so a password reset starts a new count.
     digest = hashlib.sha256(f"{academy_id}:{username}:{password_hash}".encode()).hexdigest()
     return f"{settings.redis_key_prefix}sign-in-attempts:{digest}"
 

@@ -46,14 +46,14 @@ def resolve_addressees(
 
 
 def merge_addressees(addressees: Iterable[Addressee]) -> list[Addressee]:
-    """Keep each number once, at its first position, with the data of its best source."""
+    """Keep each number once, at its first position, with the data of its highest-priority source."""
     merged_by_phone: dict[str, Addressee] = {}
     for addressee in addressees:
-        kept = merged_by_phone.get(addressee.phone)
-        if kept is None or SOURCE_PRIORITY[addressee.source] > SOURCE_PRIORITY[kept.source]:
+        merged = merged_by_phone.get(addressee.phone)
+        if merged is None or SOURCE_PRIORITY[addressee.source] > SOURCE_PRIORITY[merged.source]:
             merged_by_phone[addressee.phone] = addressee
-        elif not set(addressee.student_ids).issubset(kept.student_ids):
-            merged_by_phone[addressee.phone] = add_sibling(kept, addressee)
+        elif not set(addressee.student_ids).issubset(merged.student_ids):
+            merged_by_phone[addressee.phone] = add_sibling(merged, addressee)
     return list(merged_by_phone.values())
 
 

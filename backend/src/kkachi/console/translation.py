@@ -32,15 +32,15 @@ def get_language(request: Request) -> Language:
 
 @cache
 def load_translations(language: Language) -> Translations:
-    catalogues = [compile_catalogue(path) for path in sorted(LOCALES_DIRECTORY.glob(f"{language}/*.po"))]
-    # The first catalogue supplies the plural rule.
-    translations = catalogues[0] if catalogues else Translations()
-    for catalogue in catalogues[1:]:
-        translations.merge(catalogue)
+    catalogs = [compile_catalog(path) for path in sorted(LOCALES_DIRECTORY.glob(f"{language}/*.po"))]
+    # The first catalog supplies the plural rule.
+    translations = catalogs[0] if catalogs else Translations()
+    for catalog in catalogs[1:]:
+        translations.merge(catalog)
     return translations
 
 
-def compile_catalogue(path: Path) -> Translations:
+def compile_catalog(path: Path) -> Translations:
     compiled_file = BytesIO()
     with path.open("rb") as source_file:
         write_mo(compiled_file, read_po(source_file, locale=path.parent.name, abort_invalid=True))

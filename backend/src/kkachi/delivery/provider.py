@@ -49,4 +49,4 @@ class MessageProvider(Protocol):
         """Do everything that cannot cause a delivery. Never raises `OutcomeUnknownError`."""
 
     def submit_text(self) -> None:
-        """Hand over the prepared text. Returns when the gateway has accepted it."""
+        """Submit the prepared text. Returns when the gateway has accepted it."""
