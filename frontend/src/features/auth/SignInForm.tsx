@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { SignInRequest } from '../../api/generated/types.gen';
 import { Button, Card, IconButton, Notice, TextField } from '../../components';
 import { colors, spacing } from '../../theme';
-import { useSignInForm } from './useSignInForm';
+import { credentialsSchema, useSignInForm } from './useSignInForm';
 
 type CredentialFieldProps = Partial<ComponentProps<typeof TextField>> & {
   name: keyof SignInRequest;
@@ -19,6 +19,7 @@ function CredentialField({ name, control, ...fieldProps }: CredentialFieldProps)
     <Controller
       name={name}
       control={control}
+      rules={{ validate: (value) => credentialsSchema.shape[name].safeParse(value).success }}
       render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
         <TextField
           ref={ref}

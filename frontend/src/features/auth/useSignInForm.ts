@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { type Control, useForm, type UseFormSetFocus } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { useServices } from '../../services';
 import { signIn } from '../../session/lifecycle';
 import { useSessionStore } from '../../session/sessionStore';
 
-const credentialsSchema = z.object({
+export const credentialsSchema = z.object({
   academyCode: z.string().trim().min(1),
   username: z.string().trim().min(1),
   password: z.string().min(1),
@@ -34,11 +33,11 @@ export function useSignInForm(): SignInFormState {
   );
   const isRequestInFlight = useRef(false);
   const { control, handleSubmit, formState, setFocus } = useForm<SignInRequest>({
-    resolver: zodResolver(credentialsSchema),
     defaultValues: { academyCode: interruption?.account.academy.code ?? '', username: '', password: '' },
   });
 
-  async function submitCredentials(credentials: SignInRequest): Promise<void> {
+  async function submitCredentials(values: SignInRequest): Promise<void> {
+    const credentials = credentialsSchema.parse(values);
     setErrorMessage(null);
     await signIn(services, credentials).catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
   }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,27 +17,29 @@ type Props = {
   onComplete: () => void;
 };
 
-const numberFormSchema = z.object({
-  numbers: z
-    .string()
-    .transform(parsePhoneList)
-    .refine(({ phones }) => phones.length > 0),
-});
+const phoneListSchema = z
+  .string()
+  .transform(parsePhoneList)
+  .refine(({ phones }) => phones.length > 0);
 
 export function NumberSheet({ sheet, onComplete }: Props): ReactElement {
   const { t } = useTranslation();
   const [addedCount, setAddedCount] = useState(0);
   const { control, clearErrors, handleSubmit, reset, setError, setFocus, setValue } = useForm({
-    resolver: zodResolver(numberFormSchema, { error: () => t('recipients.number.invalid') }),
     defaultValues: { numbers: '' },
     reValidateMode: 'onSubmit',
   });
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name: 'numbers' });
+  } = useController({
+    control,
+    name: 'numbers',
+    rules: { validate: (text) => phoneListSchema.safeParse(text).success || t('recipients.number.invalid') },
+  });
 
-  function addNumbers({ numbers: { phones, invalidEntries } }: z.output<typeof numberFormSchema>): void {
+  function addNumbers({ numbers }: { numbers: string }): void {
+    const { phones, invalidEntries } = phoneListSchema.parse(numbers);
     const { entries, addRecipients } = useRecipientStore.getState();
     const addedEntries = phones.map(createManualRecipient);
     const excessCount = countExcessRecipients([...entries, ...addedEntries]);
