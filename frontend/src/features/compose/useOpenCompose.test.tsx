@@ -18,7 +18,12 @@ jest.mock('@react-navigation/native', () => ({
 const MINJI = buildStudent({ name: 'Minji' });
 const YUNA = buildStudent({ name: 'Yuna', guardians: [] });
 const ABSENCE = { studentIds: [MINJI.id], status: 'absent', date: TODAY } as const;
-const MESSAGE = { body: 'Closed on Friday', title: 'Closure', imageKeys: ['img_1'] };
+const MESSAGE = {
+  body: 'Closed on Friday',
+  title: 'Closure',
+  imageKeys: ['img_1'],
+  createdAt: '2027-01-08T15:40:00+09:00',
+};
 
 type Action = (actions: ReturnType<typeof useOpenCompose>) => void;
 
@@ -108,6 +113,15 @@ it('opens an earlier message with its title, images and recipients', async () =>
     images: [{ key: 'img_1' }],
   });
   expect(useRecipientStore.getState().recipients).toEqual([recipient]);
+});
+
+it.each([
+  '[Haneul Academy] [Student] did not arrive on time for class on Fri, Jan 8. Please call us.',
+  '[Haneul Academy] [학생] 학생이 1월 8일 (금) 수업 시간에 등원하지 않았습니다.',
+])('recognizes the attendance notice in the earlier message "%s", for the review to check', async (body) => {
+  await runAction(({ openMessage }) => openMessage({ ...MESSAGE, body }));
+
+  expect(useDraftStore.getState().notice).toMatchObject({ kind: 'attendance', status: 'notPresent' });
 });
 
 it.each([

@@ -15,9 +15,9 @@ import type { DraftRecipient } from '../recipients/mergeRecipients';
 import { useRecipientStore } from '../recipients/recipientStore';
 import { createUploadedImage } from './draftImages';
 import { discardDraft, hasMessageContent, useDraftStore, type Draft } from './draftStore';
-import { buildNotice, type NoticeStatus } from './notices/buildNotice';
+import { buildNotice, findAttendanceNotice, type NoticeStatus } from './notices/buildNotice';
 
-type StoredMessage = { body: string; title: string | null; imageKeys: readonly string[] };
+type StoredMessage = { body: string; title: string | null; imageKeys: readonly string[]; createdAt: string };
 
 /** `date` is YYYY-MM-DD in the academy's zone. */
 type AttendanceNoticeRequest = { studentIds: readonly string[]; status: NoticeStatus; date: string };
@@ -63,7 +63,8 @@ export function useOpenCompose(): OpenCompose {
     recipients: readonly DraftRecipient[] = [],
   ): Promise<void> {
     const images = message.imageKeys.map(createUploadedImage);
-    await openDraft({ body: message.body, title: message.title ?? '', images }, recipients);
+    const notice = findAttendanceNotice(message.body, new Date(message.createdAt), academy);
+    await openDraft({ body: message.body, title: message.title ?? '', images, notice }, recipients);
   }
 
   async function draftAttendanceNotice(

@@ -4,6 +4,7 @@ import { buildAddressee } from '../../../../dev/testing/builders';
 import { getBodyInput, renderCompose, renderReview } from '../../../../dev/testing/compose';
 import { buildMathStudent, createAttendanceApi } from '../../../../dev/testing/home';
 import type { AttendanceStatus } from '../../../api/generated/types.gen';
+import type { Draft } from '../draftStore';
 import { buildNotice, type NoticeStatus } from './buildNotice';
 
 const MINJI = buildAddressee({ studentNames: ['Minji'] });
@@ -15,12 +16,12 @@ function buildDraft(status: NoticeStatus) {
   );
 }
 
-function reviewAbsenceNotice(savedStatus: AttendanceStatus) {
+function reviewAbsenceNotice(savedStatus: AttendanceStatus, edits: Partial<Draft> = {}) {
   const api = createAttendanceApi([
     buildMathStudent('Minji', { studentId: MINJI.studentIds[0], status: savedStatus }),
     buildMathStudent('Junho', { status: 'arrived' }),
   ]);
-  return renderReview({ api, draft: buildDraft('absent'), recipients: [MINJI] });
+  return renderReview({ api, draft: { ...buildDraft('absent'), ...edits }, recipients: [MINJI] });
 }
 
 describe('in Compose', () => {
@@ -82,6 +83,12 @@ describe('in the review', () => {
 
     expect(screen.getByText('This attendance notice may not be true for 1 student.')).toBeOnTheScreen();
     expect(screen.queryByTestId('confirm-send')).not.toBeOnTheScreen();
+  });
+
+  it('is not compared once it has been rewritten into another message', async () => {
+    await reviewAbsenceNotice('late', { body: '[Student] left an umbrella here.' });
+
+    expect(screen.getByRole('button', { name: 'Send to 1 recipient' })).toBeOnTheScreen();
   });
 
   it('is sent for that student when the user includes them', async () => {

@@ -15,7 +15,10 @@ export type NoticeInput =
 
 export type NoticeText = { notice: NoticeInput; title: string; body: string };
 
-type NoticeContext = { academy: { name: string; utcOffset: string }; language: Language };
+type NoticeAcademy = { name: string; utcOffset: string };
+type NoticeContext = { academy: NoticeAcademy; language: Language };
+
+const NOTICE_LANGUAGES: Language[] = ['ko', 'en'];
 
 function buildSentence(input: NoticeInput, { academy, language }: NoticeContext): string {
   const t = i18n.getFixedT(language);
@@ -48,4 +51,19 @@ export function buildNotice(input: NoticeInput, context: NoticeContext): NoticeT
     title: i18n.getFixedT(context.language)(`compose.noticeTitle.${input.kind}`),
     body: `[${context.academy.name}] ${buildSentence(input, context)}`,
   };
+}
+
+/** A batch stores only its text, so this recognizes a ready-made attendance notice about `date` in `body`. */
+export function findAttendanceNotice(body: string, date: Date, academy: NoticeAcademy): NoticeInput | null {
+  const candidates = NOTICE_STATUSES.map((status): NoticeInput => ({ kind: 'attendance', status, date }));
+  const isInBody = (input: NoticeInput): boolean =>
+    NOTICE_LANGUAGES.some((language) => body.includes(buildSentence(input, { academy, language })));
+  return candidates.find(isInBody) ?? null;
+}
+
+/** Whether `body` gives `date` as a notice does, in either language. */
+export function containsNoticeDate(body: string, date: Date, utcOffset: string): boolean {
+  return NOTICE_LANGUAGES.some((language) =>
+    body.includes(createDateFormatter(language, utcOffset).formatShortDate(date)),
+  );
 }

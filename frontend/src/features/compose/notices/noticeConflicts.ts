@@ -1,7 +1,8 @@
 import { getAttendance } from '../../../api/generated/sdk.gen';
 import type { AttendanceStatus, DayAttendanceResponse } from '../../../api/generated/types.gen';
 import { toAcademyDate } from '../../../i18n/dates';
-import type { NoticeInput, NoticeStatus } from './buildNotice';
+import type { Draft } from '../draftStore';
+import { containsNoticeDate, type NoticeStatus } from './buildNotice';
 
 /** A student for whom the saved attendance does not support an attendance notice. */
 export type NoticeConflict = { studentId: string; name: string; status: AttendanceStatus } & (
@@ -40,11 +41,12 @@ export function findNoticeConflicts(
 
 /** Compares an attendance notice with the server's records of `studentIds`. Any other draft has no conflict. */
 export async function fetchNoticeConflicts(
-  notice: NoticeInput | null,
+  { notice, body }: Pick<Draft, 'notice' | 'body'>,
   studentIds: readonly string[],
   utcOffset: string,
 ): Promise<NoticeConflict[]> {
-  if (notice?.kind !== 'attendance') return [];
+  // A body without the notice's date has been rewritten into another message.
+  if (notice?.kind !== 'attendance' || !containsNoticeDate(body, notice.date, utcOffset)) return [];
 
   const date = toAcademyDate(notice.date, utcOffset);
   const { data: day } = await getAttendance({ query: { date, scope: 'all' } });

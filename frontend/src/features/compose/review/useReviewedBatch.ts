@@ -74,7 +74,7 @@ export function useReviewedBatch(requestedAt: string | null, isEnabled: boolean)
     const studentIds = previews.withDuplicates.preview.recipients.flatMap(
       (recipient) => recipient.studentIds,
     );
-    return { ...previews, noticeConflicts: await fetchNoticeConflicts(draft.notice, studentIds, utcOffset) };
+    return { ...previews, noticeConflicts: await fetchNoticeConflicts(draft, studentIds, utcOffset) };
   }
 
   const queryKey = ['reviewedBatch', request, draft.notice];
