@@ -63,7 +63,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
     sentBatch,
     isOutdated,
     error: sendError,
-  } = useSendBatch(selection, { verifyReview, onRefused: review.refetch });
+  } = useSendBatch(conflicts.length > 0 ? undefined : selection, { verifyReview, onRefused: review.refetch });
   useResultNavigation({ isSending, sentBatch, errors: [sendError, review.error] });
 
   function changeTime(newRequestedAt: string | null): void {

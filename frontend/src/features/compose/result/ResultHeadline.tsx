@@ -32,6 +32,7 @@ export function ResultHeadline({ batch, isEarlierSubmission }: Props): ReactElem
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter(useAcademy().utcOffset);
   const outcome = getOutcome(batch);
+  const outcomeTitle = t(`compose.result.${outcome}Title`);
   const outcomeMessage = t(`compose.result.${outcome}Message`, {
     dateTime: formatDateTime(batch.scheduledAt),
   });
@@ -40,11 +41,11 @@ export function ResultHeadline({ batch, isEarlierSubmission }: Props): ReactElem
     <View aria-live="polite" style={styles.headline}>
       <IconBadge {...(isEarlierSubmission ? EARLIER_SUBMISSION_BADGE : OUTCOME_BADGES[outcome])} size={80} />
       <Text variant="title" align="center" style={styles.title}>
-        {t(`compose.result.${isEarlierSubmission ? 'earlier' : outcome}Title`)}
+        {isEarlierSubmission ? t('compose.result.earlierTitle') : outcomeTitle}
       </Text>
       <Text color={colors.textSecondary} align="center">
         {isEarlierSubmission
-          ? t('compose.result.earlierMessage', { outcome: outcomeMessage })
+          ? t('compose.result.earlierMessage', { outcome: `${outcomeTitle}. ${outcomeMessage}` })
           : outcomeMessage}
       </Text>
     </View>

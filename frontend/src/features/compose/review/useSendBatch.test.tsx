@@ -136,6 +136,14 @@ describe('after a timeout', () => {
     expect(second).toEqual(first);
   });
 
+  it('withdraws the toast’s retry when the review closes', async () => {
+    const { pressButton } = await renderAfterTimeout();
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+
   it('keeps the key across an edit', async () => {
     const { api, pressButton } = await renderAfterTimeout();
     await pressButton('Back');
@@ -165,7 +173,7 @@ describe('after a timeout', () => {
       it('shows that batch', async () => {
         await sendEditedDraft();
 
-        expect(screen.getByText(/earlier attempt did go through/)).toBeOnTheScreen();
+        expect(screen.getByText(/earlier attempt .* Message sent\./)).toBeOnTheScreen();
         expect(screen.getByText(BODY)).toBeOnTheScreen();
       });
 

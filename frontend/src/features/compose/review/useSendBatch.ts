@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 import { ensureOnline } from '../../../api/connection';
 import { getApiError, isRetryableError, showErrorToast } from '../../../api/errors';
@@ -72,8 +72,9 @@ export function useSendBatch(
     mutation.mutate(previewed);
   }
 
-  // The toast's Retry outlives renders: it must send what the review shows now, and nothing once it has closed.
+  // The toast's Retry outlives renders: it must send what the review shows now, and close with the review.
   useImperativeHandle(sendRef, () => send);
+  useEffect(() => hideToast, []);
 
   return {
     send,
