@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAcademy, signInToApi, type AcademyDescription } from './support/academy';
+import { getButton, saveStatus, selectStatus } from './support/attendance';
 import { API_URL } from './support/environment';
 import { expect, signIn, test } from './support/fixtures';
 import { swipeLeft } from './support/touch';
@@ -14,23 +15,6 @@ const MATH_CLASS: AcademyDescription = {
     { name: 'Minji', classes: ['Math A'] },
   ],
 };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function selectStatus(page: Page, cardLabel: string, statusLabel: string) {
-  await getButton(page, cardLabel).click();
-  const sheet = page.getByTestId('status-sheet');
-  await sheet.getByRole('button', { name: statusLabel }).click();
-  await expect(sheet).toBeHidden();
-}
-
-async function saveStatus(page: Page, cardLabel: string, statusLabel: string) {
-  const response = page.waitForResponse((candidate) => candidate.request().method() === 'PUT');
-  await selectStatus(page, cardLabel, statusLabel);
-  expect((await response).status()).toBe(200);
-}
 
 /** Without the WebSocket, the page keeps showing what it last fetched. */
 async function blockLiveEvents(page: Page) {

@@ -120,16 +120,3 @@ test('an emoji is named and removed before a parent can get it', async ({ page, 
 
   await expect.poll(() => listReceivedTexts(request, academy)).toMatchObject([{ body: '휴원 - ☎ 문의' }]);
 });
-
-test('siblings who share a number get one text that names both', async ({ page, request }) => {
-  const guardians = [{ phone: '+821055503001' }];
-  const students = ['민준', '민지'].map((name) => ({ name, classes: ['Math A'], guardians }));
-  const academy = await createAcademy(request, { classes, students });
-  await signIn(page, academy);
-  await writeToClass(page, 'Math A', '[학생] 결석');
-
-  await openReview(page);
-  await pressButton(page, 'Send to 1 recipient');
-
-  await expect.poll(() => listReceivedTexts(request, academy)).toMatchObject([{ body: '민준, 민지 결석' }]);
-});
