@@ -5,6 +5,7 @@ import pytest
 
 from dev.processes import LOOPBACK_HOST
 from kkachi.clock import get_current_time
+from kkachi.delivery.jobs import TEXTS_PER_SENDER
 from kkachi.delivery.rules import get_retry_delay
 from tests.delivery.gateway import DISCONNECT, HANG
 from tests.delivery.rows import load_outcomes, load_recipients, load_state
@@ -81,6 +82,15 @@ def test_text_is_not_retried_before_its_backoff_ends(session, batch, gateway, ru
 
     assert gateway.texts == []
     assert load_recipients(session, batch)[0].next_attempt_at == get_current_time() + timedelta(seconds=2)
+
+
+def test_refused_connection_does_not_back_off_the_whole_queue(session, factory, gateway, run_delivery):
+    batch = factory.create_batch(recipients=[{}] * 3 * TEXTS_PER_SENDER)
+    gateway.stop()
+
+    run_delivery()
+
+    assert sum(row.failed_attempt_count for row in load_recipients(session, batch)) == TEXTS_PER_SENDER
 
 
 def test_backoff_doubles_up_to_one_minute():

@@ -5,18 +5,19 @@ submits the text. A crash before that commit frees the row for another sender. A
 explicit temporary refusal makes the row due again.
 """
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from threading import Event
+from uuid import UUID
 
 import structlog
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from kkachi.batches.models import FailReason, MessageType, Recipient, RecipientSource, RecipientStatus
 from kkachi.clock import get_current_time
 from kkachi.delivery import queue
 from kkachi.delivery.failures import sanitize_detail
+from kkachi.delivery.guardians import list_current_student_ids, remove_former_students
 from kkachi.delivery.jobs import TEXTS_PER_SENDER
 from kkachi.delivery.mail import generate_message_id
 from kkachi.delivery.progress import record_progress
@@ -32,16 +33,6 @@ from kkachi.delivery.settings import GatewaySettings
 from kkachi.delivery.smtp import open_provider
 from kkachi.media.service import get_image_data
 from kkachi.resources import Resources
-from kkachi.roster.models import Guardian, Student
-
-IS_ACTIVE_GUARDIAN_QUERY = select(
-    exists().where(
-        Guardian.phone == bindparam("phone"),
-        Guardian.student_id == Student.id,
-        Student.id == any_(bindparam("student_ids", type_=ARRAY(Uuid))),
-        Student.active,
-    )
-)
 
 logger = structlog.get_logger()
 
@@ -55,10 +46,14 @@ def send_due_texts(resources: Resources, settings: GatewaySettings, stop_event: 
         try:
             with open_provider(settings) as provider:
                 recipients = handle_due_recipients(session, provider, settings, stop_event)
+            should_continue = len(recipients) == TEXTS_PER_SENDER
         except GatewayUnavailableError as error:
             recipients = record_connection_failure(session, error)
+            # A gateway may refuse only its surplus connections. A chain of refused senders would back off
+            # the whole queue before the open connections could send it.
+            should_continue = False
         record_progress(session, resources, {recipient.batch_id for recipient in recipients})
-    return len(recipients) == TEXTS_PER_SENDER
+    return should_continue
 
 
 def handle_due_recipients(
@@ -81,19 +76,20 @@ def handle_recipient(
     now = get_current_time()
     if resume_time := find_resume_time(recipient.batch.academy, now=now):
         queue.pause_batch(session, batch_id=recipient.batch_id, resume_time=resume_time)
-    elif fail_reason := find_rule_violation(session, recipient):
+        return
+    current_student_ids = list_current_student_ids(session, recipient)
+    if fail_reason := find_rule_violation(recipient, current_student_ids):
         queue.set_outcome(recipient, fail_reason=fail_reason, now=now)
     else:
+        remove_former_students(recipient, current_student_ids)
         send_text(session, provider, settings, recipient)
 
 
-def find_rule_violation(session: Session, recipient: Recipient) -> FailReason | None:
+def find_rule_violation(recipient: Recipient, current_student_ids: Collection[UUID]) -> FailReason | None:
     """Check the rules that can have changed since the batch was created."""
     if recipient.batch.type is MessageType.MMS and not recipient.batch.academy.mms_enabled:
         return FailReason.MMS_NOT_SUBSCRIBED
-    if recipient.source is RecipientSource.GUARDIAN and not session.scalar(
-        IS_ACTIVE_GUARDIAN_QUERY, {"phone": recipient.phone, "student_ids": recipient.student_ids}
-    ):
+    if recipient.source is RecipientSource.GUARDIAN and not current_student_ids:
         return FailReason.GUARDIAN_INACTIVE
     return None
 
