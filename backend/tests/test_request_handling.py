@@ -10,6 +10,7 @@ from sqlalchemy import make_url, text
 from dev.processes import find_free_port, run_api
 from dev.settings import build_dev_settings
 from kkachi.main import create_app
+from tests.support.factory import PASSWORD
 
 JSON_HEADER = {"Content-Type": "application/json"}
 TERMINATE_CONNECTIONS = text(
@@ -59,6 +60,21 @@ def test_large_response_is_gzipped(client, factory):
     batch = factory.create_batch(recipients=[{}] * 10)
 
     assert client.get(f"/batches/{batch.id}/recipients").headers["content-encoding"] == "gzip"
+
+
+@pytest.mark.parametrize("path", ["/students", "/media/img_1"])
+def test_personal_data_is_not_cached(client, factory, path):
+    factory.create_image(key="img_1")
+
+    assert client.get(path).raise_for_status().headers["Cache-Control"] == "no-store"
+
+
+def test_tokens_are_not_cached(anonymous_client, academy, staff):
+    credentials = {"academyCode": academy.code, "username": staff.auth_user.username, "password": PASSWORD}
+
+    response = anonymous_client.post("/auth/sign-in", json=credentials).raise_for_status()
+
+    assert response.headers["Cache-Control"] == "no-store"
 
 
 def test_production_app_sends_no_cors_header(anonymous_client):

@@ -13,11 +13,10 @@ from kkachi.clock import get_current_time
 from kkachi.command_context import (
     AcademyCode,
     exit_with_error,
-    load_settings,
     open_command_session,
     report_errors,
 )
-from kkachi.config import Settings
+from kkachi.config import Settings, load_settings
 from kkachi.delivery.provider import GatewayError
 from kkachi.delivery.settings import GatewaySettings
 from kkachi.delivery.smtp import send_test_text

@@ -13,13 +13,14 @@ from kkachi.academies.router import router as academies_router
 from kkachi.attendance.router import router as attendance_router
 from kkachi.auth.router import router as auth_router
 from kkachi.batches.router import router as batches_router
-from kkachi.config import Settings
+from kkachi.config import Settings, load_settings
 from kkachi.console.app import create_console_app
 from kkachi.delivery.router import router as delivery_router
 from kkachi.error_handlers import ERROR_RESPONSES, register_error_handlers
 from kkachi.events.hub import EventHub
 from kkachi.events.router import router as events_router
 from kkachi.garbage_collection import tune_garbage_collector
+from kkachi.headers import SecurityHeadersMiddleware
 from kkachi.health import router as health_router
 from kkachi.logs import RequestLogMiddleware, configure_logging
 from kkachi.media.router import router as media_router
@@ -64,6 +65,7 @@ def create_app(settings: Settings) -> FastAPI:
         max_body_size=MAX_JSON_BODY_BYTES,
     )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(SecurityHeadersMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     app.include_router(api_router)
@@ -74,4 +76,4 @@ def create_app(settings: Settings) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     tune_garbage_collector()
-    return create_app(Settings())
+    return create_app(load_settings(Settings))

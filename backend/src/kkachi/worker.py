@@ -10,7 +10,7 @@ from celery import signals
 
 from kkachi.auth.service import delete_expired_sessions
 from kkachi.clock import get_current_time
-from kkachi.config import Settings
+from kkachi.config import Settings, load_settings
 from kkachi.delivery.dispatcher import DISPATCH_INTERVAL_SECONDS, dispatch_texts
 from kkachi.delivery.jobs import DISPATCH_TASK_NAME, MAINTENANCE_TASK_NAME, SEND_TASK_NAME, enqueue_senders
 from kkachi.delivery.sender import send_due_texts
@@ -27,7 +27,7 @@ MAINTENANCE_INTERVAL = timedelta(hours=1)
 # Senders cannot take these threads, so a gateway that hangs does not stop the dispatcher or maintenance.
 RESERVED_THREAD_COUNT = 2
 
-gateway_settings = GatewaySettings()
+gateway_settings = load_settings(GatewaySettings)
 # An unreadable GATEWAY_CA_FILE stops the worker here, instead of failing every connection.
 load_tls_context(gateway_settings.ca_file)
 thread_count = gateway_settings.max_connections + RESERVED_THREAD_COUNT
@@ -37,7 +37,7 @@ stop_event = Event()
 exit_stack = ExitStack()
 atexit.register(exit_stack.close)
 resources = exit_stack.enter_context(
-    open_resources(Settings().model_copy(update={"database_pool_size": thread_count}))
+    open_resources(load_settings(Settings).model_copy(update={"database_pool_size": thread_count}))
 )
 
 tune_garbage_collector()

@@ -282,4 +282,4 @@ def test_worker_refuses_to_start_without_a_required_setting(environment, name):
     )
 
     assert result.returncode != 0
-    assert name.removeprefix("GATEWAY_").lower() in result.stderr
+    assert result.stderr == f"Error: {name}: not set\n"

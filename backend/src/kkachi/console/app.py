@@ -17,7 +17,6 @@ from kkachi.console.pages import (
     students,
 )
 from kkachi.console.security import get_current_admin, read_form_data, verify_csrf_token
-from kkachi.headers import SecurityHeadersMiddleware
 
 # The body is read first, so that a slow upload does not hold a database connection.
 admin_router = APIRouter(
@@ -37,7 +36,6 @@ admin_router.include_router(import_router)
 
 def create_console_app() -> FastAPI:
     app = FastAPI(openapi_url=None)
-    app.add_middleware(SecurityHeadersMiddleware)
     register_error_pages(app)
     app.include_router(sign_in.public_router, dependencies=[Depends(verify_csrf_token)])
     app.include_router(admin_router)

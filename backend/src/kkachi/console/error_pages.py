@@ -12,7 +12,6 @@ from kkachi.console.rendering import render_page
 from kkachi.console.security import InvalidCsrfTokenError
 from kkachi.console.sign_in import build_sign_in_prompt
 from kkachi.errors import ApplicationError, UnauthorizedError
-from kkachi.headers import SECURITY_HEADERS
 
 logger = structlog.get_logger()
 
@@ -52,7 +51,4 @@ def register_error_pages(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _: Exception) -> Response:
-        response = render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR)
-        # This handler runs outside every middleware.
-        response.headers.update(SECURITY_HEADERS)
-        return response
+        return render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR)

@@ -34,5 +34,4 @@ def upload_media(file: UploadFile, staff: CurrentStaff, session: DatabaseSession
 )
 def get_media(key: ImageKey, staff: CurrentStaff, session: DatabaseSession) -> Response:
     jpeg_data = service.get_image_data(session, academy_id=staff.academy_id, key=key)
-    headers = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
-    return Response(jpeg_data, media_type="image/jpeg", headers=headers)
+    return Response(jpeg_data, media_type="image/jpeg")
