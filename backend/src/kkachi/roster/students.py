@@ -62,7 +62,7 @@ def list_students_with_old_phone(session: Session, *, student: Student, edit: St
     old_phones = {guardian.previous_phone for guardian in edit.guardians.values() if guardian.previous_phone}
     old_phones -= {guardian.phone for guardian in student.guardians}
     has_old_phone = Student.guardians.any(Guardian.phone.in_(old_phones))
-    return find_students(session, Student.active, has_old_phone, academy_id=student.academy_id)
+    return find_students(session, Student.active & has_old_phone, academy_id=student.academy_id)
 
 
 def apply_stored_phones(edit: StudentEdit, student: Student) -> StudentEdit:
