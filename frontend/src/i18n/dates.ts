@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -38,15 +37,7 @@ export function toInstant(date: DateInput, utcOffset: string): Date {
   return new Date(isCalendarDate ? `${date}T00:00:00${utcOffset}` : date);
 }
 
-/** For date arithmetic. A calendar date becomes midnight of that day at `utcOffset`. */
-export function toAcademyTime(date: DateInput, utcOffset: string): TZDate {
-  return new TZDate(toInstant(date, utcOffset), utcOffset);
-}
-
-/**
- * Returns the time at `utcOffset` as YYYY-MM-DDTHH:mm. TZDate is too slow for list rows: where Intl rejects
- * a fixed offset, it throws and catches several errors per call.
- */
+/** Returns the time at `utcOffset` as YYYY-MM-DDTHH:mm. */
 function toLocalTimestamp(date: DateInput, utcOffset: string): string {
   const offsetMs = -Date.parse(`1970-01-01T00:00:00${utcOffset}`);
   return new Date(toInstant(date, utcOffset).getTime() + offsetMs).toISOString().slice(0, 16);
