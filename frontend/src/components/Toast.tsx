@@ -57,7 +57,7 @@ function Toast({ message, kind = 'info', action }: ToastOptions): ReactElement {
   return (
     <View style={[styles.toast, { marginBottom }]} testID="toast">
       <Icon size={18} {...KIND_ICONS[kind]} />
-      <Text variant="label" color={colors.textOnDark} style={styles.message}>
+      <Text variant="label" color={colors.textOnDark} maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && (
