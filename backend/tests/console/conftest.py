@@ -18,7 +18,7 @@ def console(app, factory, admin):
 @pytest.fixture
 def browser(anonymous_client, admin):
     """An English-language client that has not signed in."""
-    anonymous_client.headers["Accept-Language"] = "en"
+    anonymous_client.headers.update({"Accept-Language": "en", "Sec-Fetch-Site": "same-origin"})
     return anonymous_client
 
 

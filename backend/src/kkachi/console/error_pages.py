@@ -8,8 +8,10 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from kkachi.console.rendering import render_page
-from kkachi.console.security import InvalidCsrfTokenError
+from kkachi.console.cookies import SESSION_COOKIE
+from kkachi.console.pending_form import encode_pending_form, render_pending_form
+from kkachi.console.rendering import get_current_path, render_page
+from kkachi.console.security import InvalidCsrfTokenError, SignedInAdmin
 from kkachi.console.sign_in import build_sign_in_prompt
 from kkachi.errors import ApplicationError, UnauthorizedError
 
@@ -29,6 +31,17 @@ def register_error_pages(app: FastAPI) -> None:
 
     @app.exception_handler(InvalidCsrfTokenError)
     async def handle_invalid_csrf_token(request: Request, _: InvalidCsrfTokenError) -> Response:
+        admin: SignedInAdmin | None = getattr(request.state, "signed_in_admin", None)
+        if admin and (pending_form := await encode_pending_form(request)):
+            response = render_pending_form(
+                request,
+                pending_form,
+                action=get_current_path(request),
+                academy_name=admin.academy_name,
+                session_cookie=request.cookies[SESSION_COOKIE],
+            )
+            response.status_code = HTTPStatus.FORBIDDEN
+            return response
         return render_error_page(request, HTTPStatus.FORBIDDEN, is_form_expired=True)
 
     @app.exception_handler(ApplicationError)

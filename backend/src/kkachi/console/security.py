@@ -68,13 +68,11 @@ def build_csrf_token(session_cookie: str, settings: Settings) -> str:
     return hmac.new(key, f"csrf:{session_cookie}".encode(), "sha256").hexdigest()
 
 
-def has_valid_csrf_token(request: Request, form_data: FormData, settings: Settings) -> bool:
-    session_cookie = request.cookies.get(SESSION_COOKIE, "")
-    expected_token = build_csrf_token(session_cookie, settings)
-    submitted_token = str(form_data.get(CSRF_FIELD, ""))
-    return bool(session_cookie) and hmac.compare_digest(submitted_token.encode(), expected_token.encode())
-
-
 async def verify_csrf_token(request: Request, form_data: SubmittedData, resources: AppResources) -> None:
-    if request.method != "GET" and not has_valid_csrf_token(request, form_data, resources.settings):
+    if request.method == "GET":
+        return
+    session_cookie = request.cookies.get(SESSION_COOKIE, "")
+    expected_token = build_csrf_token(session_cookie, resources.settings)
+    submitted_token = str(form_data.get(CSRF_FIELD, ""))
+    if not (session_cookie and hmac.compare_digest(submitted_token.encode(), expected_token.encode())):
         raise InvalidCsrfTokenError

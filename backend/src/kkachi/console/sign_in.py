@@ -16,7 +16,7 @@ from kkachi.console.cookies import CONSOLE_PATH, SESSION_COOKIE, set_cookie
 from kkachi.console.forms import Form, SubmittedForm
 from kkachi.console.pending_form import PENDING_FORM_FIELD, encode_pending_form, render_pending_form
 from kkachi.console.rendering import get_current_path, redirect_to, render_page
-from kkachi.console.security import ConsoleClaims, build_csrf_token, require_admin_role
+from kkachi.console.security import ConsoleClaims, require_admin_role
 from kkachi.console.translation import LANGUAGE_COOKIE, Language
 from kkachi.dependencies import AppResources, DatabaseSession
 from kkachi.errors import ApplicationError
@@ -88,8 +88,9 @@ def sign_in(
     login_session = service.create_login_session(session, staff=staff, expires_at=expires_at)
     token = encode_token(TokenClaims(TokenKind.CONSOLE, login_session.id), resources.settings)
     if pending_form := form.values.get(PENDING_FORM_FIELD):
-        csrf_token = build_csrf_token(token, resources.settings)
-        response = render_pending_form(request, pending_form, action=next_path, csrf_token=csrf_token)
+        response = render_pending_form(
+            request, pending_form, action=next_path, academy_name=staff.academy.name, session_cookie=token
+        )
     else:
         response = redirect_to(request, next_path)
     set_cookie(request, response, SESSION_COOKIE, token)

@@ -10,7 +10,7 @@
     {{ forms.csrf_input() }}
     {% for name, value in fields %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
     <h1>{{ _("Save what you entered?") }}</h1>
-    <p class="muted">{{ _("You are signed in again. The form that you filled in earlier has not been saved yet.") }}</p>
+    <p class="muted">{{ _("You are now signed in to %(academy)s. The form that you filled in earlier has not been saved yet.", academy=academy_name) }}</p>
     <div class="row">
       <button class="button primary" autofocus>{{ _("Save") }}</button>
       <a class="button" href="/admin/">{{ _("Discard") }}</a>
