@@ -16,6 +16,7 @@ from tests.support.rule_cases import CONTRACT_DIRECTORY
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 
+schemathesis.serializer.alias("message/rfc822", "application/octet-stream")
 schema = schemathesis.openapi.from_path(CONTRACT_DIRECTORY / "openapi.json")
 
 
@@ -36,5 +37,8 @@ def headers(factory):
 @schema.parametrize()
 @seed(1)
 @hypothesis_settings(max_examples=25, deadline=None, database=None, suppress_health_check=list(HealthCheck))
-def test_response_conforms_to_the_openapi_file(case, api_url, headers):
+def test_response_conforms_to_the_openapi_file(case, api_url, headers, settings):
+    if case.path == "/delivery-reports":
+        headers = {"Authorization": f"Bearer {settings.delivery_report_secret.get_secret_value()}"}
+
     case.call_and_validate(base_url=api_url, headers=headers, checks=CHECKS)
