@@ -17,7 +17,7 @@ def read_lines(*lines, **options):
         ("이름|성명|학생|학생명|학생 이름|NAME|Student", ColumnRole.STUDENT_NAME),
         ("반|반명|반이름|학급|학급1|학급7|수업|Class", ColumnRole.CLASS_NAME),
         (
-            "학부모연락처|학부모전화번호|학부모HP|보호자연락처|보호자휴대폰|부모님연락처",
+            "학부모연락처|학부모전화번호|학부모HP|보호자연락처|보호자휴대폰|부모님연락처|보호자 번호",
             ColumnRole.GUARDIAN_PHONE,
         ),
         ("Guardian phone|Parent phone", ColumnRole.GUARDIAN_PHONE),
@@ -26,7 +26,7 @@ def read_lines(*lines, **options):
         ("부|아버지|부연락처|아버지 연락처", ColumnRole.FATHER_PHONE),
         ("학부모명|보호자명|보호자성함|Guardian name", ColumnRole.GUARDIAN_NAME),
         ("상태", ColumnRole.STATUS),
-        ("학생연락처|학생전화번호", ColumnRole.STUDENT_PHONE),
+        ("학생연락처|학생전화번호|학생 번호", ColumnRole.STUDENT_PHONE),
         ("집전화번호|현금영수증발급번호", ColumnRole.IGNORED),
         ("연락처|전화번호|휴대폰|Phone|비상망", None),
     ],

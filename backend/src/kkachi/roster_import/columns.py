@@ -54,7 +54,8 @@ FATHER_WORDS = ["부", "아버지", "아버님", "아빠", "father"]
 
 
 def list_phone_headers(owners: list[str]) -> list[str]:
-    return [owner + word for owner in owners for word in PHONE_WORDS]
+    # 번호 means a phone number only after its owner: alone, it is the row number.
+    return [owner + word for owner in owners for word in [*PHONE_WORDS, "번호"]]
 
 
 HEADERS_BY_ROLE = {
