@@ -53,13 +53,13 @@ def test_the_steps_disappear_after_the_first_text(console, factory):
     assert SETUP_HEADING not in get_page_text(console.get("/admin/"))
 
 
-def test_todays_classes_show_how_many_students_came(console, client, factory):
+def test_todays_classes_show_how_many_students_attended(console, client, factory):
     academy_class = factory.create_class(name="수학")
     factory.create_class_session(academy_class, date(2027, 1, 11))
     student, _ = (factory.create_student(classes=[academy_class]) for _ in range(2))
     client.put(f"/attendance/{student.id}", json={"status": "late", "date": "2027-01-11"})
 
-    assert "15:30 수학 1 of 2 came" in get_page_text(console.get("/admin/"))
+    assert "15:30 수학 1 of 2 attended" in get_page_text(console.get("/admin/"))
 
 
 def test_students_who_would_get_no_text_are_pointed_out(console, factory):

@@ -106,7 +106,7 @@ def remove_student(
     request: Request, academy_class: PathClass, student: PathStudent, session: DatabaseSession, today: Today
 ) -> Response:
     classes.remove_student(session, academy_class=academy_class, student=student, today=today)
-    notice = translate_text(request, "%(name)s is out of this class from today.", name=student.name)
+    notice = translate_text(request, "%(name)s leaves this class today.", name=student.name)
     return redirect_to_class(request, academy_class, notice)
 
 

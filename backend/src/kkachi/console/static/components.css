@@ -19,7 +19,7 @@
   padding: 16px 24px;
 }
 .card-header > :first-child {
-  flex: 1 1 160px;
+  flex: 1 1 120px;
 }
 
 .button {
@@ -72,8 +72,12 @@
 .button.quiet {
   padding: 0 12px;
   border-color: transparent;
+  background: none;
   color: var(--action);
   font-size: 0.875rem;
+}
+.button.quiet:hover {
+  background: var(--action-tint);
 }
 .button.square {
   width: var(--control-height);
@@ -173,7 +177,7 @@
   height: 28px;
   margin-bottom: 8px;
   padding: 16px;
-  border-radius: 20px;
+  border-radius: 50%;
   background: var(--brand-tint);
   color: var(--brand);
 }

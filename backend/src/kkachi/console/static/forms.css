@@ -153,4 +153,7 @@ input[type='radio'] {
   .toolbar .input[type='search'] {
     max-width: none;
   }
+  .toolbar .button {
+    flex-grow: 1;
+  }
 }

@@ -189,7 +189,7 @@
   position: static;
 }
 
-@media (max-width: 860px) {
+@media (max-width: 1100px) {
   .import-steps li:not(:last-child)::after {
     display: none;
   }

@@ -92,10 +92,15 @@ progress::-moz-progress-bar {
   grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
   padding: 16px;
 }
+/* Wraps as a unit, so that a name stays beside its number. */
+.guardian {
+  display: inline-block;
+}
 .sticky-actions {
   position: sticky;
   bottom: 0;
   padding: 12px 0;
+  border-top: 1px solid var(--outline);
   background: var(--screen-background);
 }
 .card .sticky-actions {

@@ -5,13 +5,13 @@
 {% block title %}{{ _("Settings") }}{% endblock %}
 
 {% block content %}
-  {{ ui.page_header(_("Settings"), _("Changes reach the staff's phones at once.")) }}
+  {{ ui.page_header(_("Settings"), _("Changes reach everyone’s phone at once.")) }}
   <div class="columns">
     <div class="stack">
       {% call forms.edit_form() %}
         <div>
-          <h2>{{ _("Sending hours") }}</h2>
-          <p class="caption">{{ _("A text outside these hours waits until they next begin. This also applies to texts already scheduled.") }}</p>
+          <h2>{{ _("Sending window") }}</h2>
+          <p class="caption">{{ _("A text outside this window waits until it next opens. This also applies to texts already scheduled.") }}</p>
         </div>
         <div class="field-row">
           {{ forms.text_field(form, "send_window_start", _("From"), type="time") }}
@@ -29,7 +29,7 @@
         <section class="card flush">
           <div class="card-header">
             <div>
-              <h2>{{ _("Classes outside the sending hours") }}</h2>
+              <h2>{{ _("Classes outside the sending window") }}</h2>
               <p class="caption">{{ _("An arrival or absence text written during these sessions reaches guardians hours or days later.") }}</p>
             </div>
           </div>

@@ -19,7 +19,7 @@
           {% elif not is_held %}
             {{ ui.pill(_("Closed"), "neutral", "minus") }}
           {% elif session.is_makeup and is_outside_window(academy, session.date.weekday(), session.start_time) %}
-            {{ ui.pill(_("Outside sending hours"), "warning", "alert") }}
+            {{ ui.pill(_("Outside sending window"), "warning", "alert") }}
           {% endif %}
         </div>
         {% if session.is_cancelled %}
@@ -53,15 +53,15 @@
               <a class="list-link" href="/admin/students/{{ student.id }}">
                 <span><strong>{{ student.name }}</strong><br><span class="caption">{{ roster.guardian_list(student) }}</span></span>
               </a>
-              {{ forms.confirm_button("%s/students/%s/remove" % (class_path, student.id), _("Take out"),
-                                      _("Take %(name)s out of this class?", name=student.name),
+              {{ forms.confirm_button("%s/students/%s/remove" % (class_path, student.id), _("Remove from class"),
+                                      _("Remove %(name)s from this class?", name=student.name),
                                       _("A change applies from today. Past days stay as they were."), "quiet") }}
             </li>
           {% endfor %}
         </ul>
         {{ roster.pagination(page) }}
       {% else %}
-        {{ ui.empty_state("students", _("Nobody in this class yet"), _("Add students, and staff can mark them on this class's days.")) }}
+        {{ ui.empty_state("students", _("Nobody in this class yet"), _("Add students, and staff can mark them on this class’s days.")) }}
       {% endif %}
     </section>
     <section class="card flush">

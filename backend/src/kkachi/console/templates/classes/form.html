@@ -18,7 +18,7 @@
       <section class="section stack">
         <div>
           <h2>{{ _("Weekly timetable") }}</h2>
-          <p class="caption">{{ _("Enter each day's start time on the 24-hour clock, as 15:30 or 1530. Separate two times with a comma, and leave other days blank.") }}</p>
+          <p class="caption">{{ _("Enter each day’s start time on the 24-hour clock, as 15:30 or 1530. Separate two times with a comma, and leave other days blank.") }}</p>
         </div>
         <div class="timetable-fields">
           {% for weekday in range(7) %}

@@ -44,7 +44,7 @@
 
 {% macro guardian_list(student) %}
   {% for guardian in student.guardians %}
-    <span>{{ guardian.name }} <span class="nowrap">{{ guardian.phone|phone }}</span></span>{{ " ·" if not loop.last }}
+    <span class="guardian">{{ guardian.name }} <span class="nowrap">{{ guardian.phone|phone }}</span></span>{{ " ·" if not loop.last }}
   {% else %}
     {{ pill(_("No guardian number"), "warning", "alert") }}
   {% endfor %}
@@ -55,7 +55,7 @@
     {% for slot in academy_class.slots %}
       {% set label = weekday_names[slot.weekday] ~ " " ~ slot.start_time|clock_time %}
       {% if is_outside_window(academy, slot.weekday, slot.start_time) %}
-        {{ pill(label ~ " · " ~ _("Outside sending hours"), "warning", "alert") }}
+        {{ pill(label ~ " · " ~ _("Outside sending window"), "warning", "alert") }}
       {% else %}
         {{ pill(label, "brand") }}
       {% endif %}

@@ -26,7 +26,7 @@
     <div class="columns">
       <section class="card flush">
         {% if attendance.sessions %}
-          <div class="card-header"><h2>{{ _("Today's classes") }}</h2></div>
+          <div class="card-header"><h2>{{ _("Today’s classes") }}</h2></div>
           <ul class="list">
             {% for session in attendance.sessions %}
               {% set present_count = present_counts[session.class_id] %}
@@ -35,7 +35,7 @@
                 <a class="list-link" href="/admin/register?class_id={{ session.class_id }}">
                   <span class="session-time">{{ session.start_time|clock_time }}</span>
                   <strong class="list-body">{{ session.class_name }}</strong>
-                  <span class="caption nowrap">{{ _("%(present)s of %(total)s came", present=present_count, total=student_count) }}</span>
+                  <span class="caption nowrap">{{ _("%(present)s of %(total)s attended", present=present_count, total=student_count) }}</span>
                   <progress value="{{ present_count }}" max="{{ student_count or 1 }}" aria-hidden="true"></progress>
                 </a>
               </li>
@@ -60,7 +60,7 @@
           {% endif %}
           {% if outside_window_count %}
             {{ attention_item("/admin/settings",
-                              ngettext("%(num)s class meets outside the sending hours", "%(num)s classes meet outside the sending hours", outside_window_count)) }}
+                              ngettext("%(num)s class meets outside the sending window", "%(num)s classes meet outside the sending window", outside_window_count)) }}
           {% endif %}
           {% if not (no_guardian_count or no_timetable_count or outside_window_count) %}
             <li class="muted">{{ ui.icon("check") }}{{ _("Nothing right now.") }}</li>

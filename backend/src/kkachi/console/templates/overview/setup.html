@@ -44,7 +44,7 @@
       {% endif %}
     {% endset %}
     {% call step(progress.has_texts, _("Send a text from the app"), first_text_description) %}
-      <a class="button" href="/admin/settings">{{ _("Change the hours") }}</a>
+      <a class="button" href="/admin/settings">{{ _("Change sending window") }}</a>
     {% endcall %}
   </ol>
 </section>
