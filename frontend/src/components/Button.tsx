@@ -1,20 +1,21 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, cloneElement, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsStacked } from './useScaledWidth';
 
 const VARIANT_COLORS = {
   primary: { foreground: colors.textOnDark, background: colors.action },
   secondary: tones.action,
   destructive: { foreground: colors.textOnDark, background: colors.destructive },
   destructiveTint: tones.danger,
-  neutral: tones.neutral,
+  neutral: { foreground: colors.textPrimary, background: colors.fill },
 };
 
-const DISABLED_COLORS = { foreground: colors.textTertiary, background: colors.fill };
+const DISABLED_COLORS = { foreground: colors.textTertiary, background: tones.neutral.background };
 
 type Props = {
   label: string;
@@ -43,6 +44,7 @@ export function Button({
 }: Props): ReactElement {
   const { foreground, background } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isLarge = size === 'large';
+  const isIconVisible = !useIsStacked() && !isLoading;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -54,19 +56,28 @@ export function Button({
       testID={testID}
     >
       {isLoading && <ActivityIndicator color={foreground} />}
-      {!isLoading && icon && <Icon name={icon} size={isLarge ? 18 : 16} color={foreground} />}
-      <Text variant={isLarge ? 'button' : 'label'} color={foreground} align="center" style={styles.label}>
+      {isIconVisible && icon && <Icon name={icon} size={isLarge ? 18 : 16} color={foreground} />}
+      <Text
+        variant={isLarge ? 'button' : 'label'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** Lays buttons out at equal widths. */
+/** Lays buttons out at equal widths and heights. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => isValidElement<Props>(child) && cloneElement(child, { style: styles.cell }),
+      )}
     </View>
   );
 }

@@ -55,7 +55,14 @@ export function RemovableChip({ label, onRemove, testID }: RemovableChipProps): 
       style={[styles.chip, styles.removable]}
       testID={testID}
     >
-      <Text variant="captionStrong" color={colors.brand} numberOfLines={1} style={styles.label}>
+      {/* A middle ellipsis keeps the end of the label, which tells namesakes apart. */}
+      <Text
+        variant="captionStrong"
+        color={colors.brand}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.label}
+      >
         {label}
       </Text>
       <Icon name="x" size={14} color={colors.brand} />
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.chip,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.full,

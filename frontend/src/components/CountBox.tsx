@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../i18n/language';
-import { colors, radii, spacing, tones, type Tone } from '../theme';
+import { colors, radii, sizes, spacing, tones, type Tone } from '../theme';
 import { cardStyle } from './Card';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   equalCell: { flex: 1 },
   contentSizedCell: { flexGrow: 1 },
   box: {
-    minWidth: 47,
+    minWidth: sizes.touchTarget,
     flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: 2,

@@ -50,7 +50,7 @@ export function Row({ label, icon, value, trailing, onPress, testID }: RowProps)
       <View style={styles.texts}>
         <Text>{label}</Text>
         {value !== undefined && (
-          <Text color={colors.textSecondary} isTabular style={styles.value}>
+          <Text color={colors.textSecondary} style={styles.value}>
             {value}
           </Text>
         )}

@@ -14,7 +14,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactEle
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline !== undefined && (
-          <Text variant="overline" color={colors.textTertiary} numberOfLines={1}>
+          <Text variant="overline" color={colors.textTertiary} numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {overline}
           </Text>
         )}

@@ -24,7 +24,11 @@ export function TextButton({
 }: Props): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} feedback="dim" style={styles.button} {...touchableProps}>
-      <Text variant="label" color={touchableProps.disabled ? colors.textTertiary : color}>
+      <Text
+        variant="label"
+        color={touchableProps.disabled ? colors.textTertiary : color}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Touchable>

@@ -30,3 +30,4 @@ export { inputTextStyle, TextField } from './TextField';
 export { hideToast, showToast, ToastHost, type ToastOptions } from './Toast';
 export { Touchable } from './Touchable';
 export { useModal, type ModalController, type ModalProps } from './useModal';
+export { useIsStacked, useScaledWidth } from './useScaledWidth';

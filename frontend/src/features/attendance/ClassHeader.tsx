@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text, TextButton } from '../../components';
+import { Text, TextButton, useIsStacked } from '../../components';
 import { colors, sizes, spacing } from '../../theme';
 import { useDisplayedStatuses } from './displayedState';
 import { markSectionArrived, markSectionLeft, type DayContext } from './markActions';
@@ -17,21 +17,23 @@ export const ClassHeader = memo(function ClassHeader({ context, section }: Props
     section,
     useDisplayedStatuses(context.date),
   );
+  const isStacked = useIsStacked();
   const { className, startTime } = section.session;
   const canMarkArrived = unmarkedIds.length > 0;
   const canMarkLeft = leavingIds.length > 0;
+  const hasBothActions = canMarkArrived && canMarkLeft;
 
-  function formatActionLabel(status: 'arrived' | 'left'): string {
-    return t('attendance.section.actionLabel', { action: t(`attendance.section.${status}`), className });
-  }
-
-  function markLeft(): void {
-    void markSectionLeft(context, section);
+  function getLabels(status: 'arrived' | 'left'): { label: string; accessibilityLabel: string } {
+    const action = t(`attendance.section.${status}`);
+    return {
+      label: hasBothActions ? t(`attendance.section.short.${status}`) : action,
+      accessibilityLabel: t('attendance.section.actionLabel', { action, className }),
+    };
   }
 
   return (
-    <View style={styles.header}>
-      <View style={styles.texts}>
+    <View style={[styles.header, !isStacked && styles.inline]}>
+      <View style={!isStacked && styles.inlineTexts}>
         <Text role="heading" variant="bodyStrong" numberOfLines={1}>
           {className}
         </Text>
@@ -43,41 +45,24 @@ export const ClassHeader = memo(function ClassHeader({ context, section }: Props
           })}
         </Text>
       </View>
-      {/* A student who never comes must not keep the rest of the class from leaving. */}
-      {canMarkArrived && canMarkLeft && (
-        <IconButton
-          icon="log-out"
-          size={18}
-          color={colors.action}
-          label={formatActionLabel('left')}
-          onPress={markLeft}
-        />
-      )}
-      {canMarkArrived && (
-        <TextButton
-          label={t('attendance.section.arrived')}
-          accessibilityLabel={formatActionLabel('arrived')}
-          onPress={() => void markSectionArrived(context, section)}
-        />
-      )}
-      {!canMarkArrived && canMarkLeft && (
-        <TextButton
-          label={t('attendance.section.left')}
-          accessibilityLabel={formatActionLabel('left')}
-          onPress={markLeft}
-        />
-      )}
+      <View style={styles.actions}>
+        {/* A student who never comes must not keep the rest of the class from leaving. */}
+        {canMarkLeft && (
+          <TextButton {...getLabels('left')} onPress={() => void markSectionLeft(context, section)} />
+        )}
+        {hasBothActions && <View style={styles.separator} />}
+        {canMarkArrived && (
+          <TextButton {...getLabels('arrived')} onPress={() => void markSectionArrived(context, section)} />
+        )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.touchTarget + spacing.xs,
-    paddingHorizontal: 2,
-    paddingBottom: spacing.xs,
-  },
-  texts: { flex: 1, marginRight: spacing.sm },
+  header: { paddingHorizontal: 2, paddingBottom: spacing.xs },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineTexts: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  separator: { width: 1, height: spacing.md, backgroundColor: colors.outlineStrong },
 });

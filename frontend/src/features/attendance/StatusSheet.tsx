@@ -12,6 +12,7 @@ import {
   statusAppearance,
   StatusPill,
   Text,
+  useIsStacked,
   type ModalController,
 } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
@@ -29,6 +30,7 @@ export function StatusSheet({ context, student, sheet }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter(useAcademy().utcOffset);
   const { openAttendanceNotice } = useOpenCompose();
+  const isStacked = useIsStacked();
   const currentState = useDisplayedState(context.date, student.id);
 
   // The options stay as they were while the sheet slides out; otherwise its height would jump.
@@ -59,8 +61,9 @@ export function StatusSheet({ context, student, sheet }: Props): ReactElement {
           <Text variant="caption" color={colors.textTertiary} isTabular>
             {classLabel}
           </Text>
+          {isStacked && <StatusPill status={status} />}
         </View>
-        <StatusPill status={status} />
+        {!isStacked && <StatusPill status={status} />}
       </View>
       {changedAt !== null && (
         <View style={styles.lastChange}>
@@ -94,7 +97,7 @@ export function StatusSheet({ context, student, sheet }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
   lastChange: {
     flexDirection: 'row',
     alignItems: 'center',

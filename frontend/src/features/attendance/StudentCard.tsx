@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
@@ -11,6 +11,8 @@ import {
   SwipeAction,
   Text,
   Touchable,
+  useIsStacked,
+  useScaledWidth,
 } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
@@ -20,9 +22,7 @@ import { markStudent, type DayContext } from './markActions';
 import type { RosterStudent } from './roster';
 import { getLikelyNextStatus } from './statusRules';
 
-// Window widths divided by the font scale.
 const MIN_WIDTH_FOR_AVATAR = 360;
-const MIN_WIDTH_FOR_INLINE_PILL = 300;
 
 type Props = {
   context: DayContext;
@@ -40,14 +40,13 @@ export const StudentCard = memo(function StudentCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter(useAcademy().utcOffset);
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useScaledWidth() < MIN_WIDTH_FOR_AVATAR;
+  const isStacked = useIsStacked();
   const { status, changedAt } = useDisplayedState(context.date, student.id);
 
   const nextStatus = getLikelyNextStatus(status);
   const swipeStatus = nextStatus ?? 'left';
   const swipeLabel = t(`common.status.${swipeStatus}`);
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_AVATAR;
-  const isPillInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_PILL;
   const classLabel = className || t('attendance.noClass');
   const timeSuffix = changedAt === null ? '' : ` · ${formatTime(changedAt)}`;
 
@@ -88,10 +87,10 @@ export const StudentCard = memo(function StudentCard({
                 {timeSuffix}
               </Text>
             </View>
-            {!isPillInline && <StatusPill status={status} />}
+            {isStacked && <StatusPill status={status} />}
           </View>
           <View style={styles.trailing}>
-            {isPillInline && <StatusPill status={status} />}
+            {!isStacked && <StatusPill status={status} />}
             <View style={[styles.chevron, isCompact && styles.compactChevron]}>
               <Icon name="chevron-down" color={colors.brand} />
             </View>

@@ -36,6 +36,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: spacing.xxl },
-  heading: { gap: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xl },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });

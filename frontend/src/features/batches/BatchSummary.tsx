@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
-import { Pill, StatusPill, Text } from '../../components';
+import { Pill, StatusPill, Text, useIsStacked } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing, tones } from '../../theme';
@@ -47,13 +47,18 @@ type Props = { batch: BatchResponse; details: readonly BatchDetail[]; pill?: Rea
 /** The time, first line and details of a batch, for a parent with `batchRowStyle`. */
 export function BatchSummary({ batch, details, pill }: Props): ReactElement {
   const { formatTime } = useDateFormatter(useAcademy().utcOffset);
+  const isStacked = useIsStacked();
   const isCancelled = batch.state === 'cancelled';
+  const time = (
+    <Text variant="button" color={isCancelled ? colors.textTertiary : colors.brand} isTabular>
+      {formatTime(batch.scheduledAt)}
+    </Text>
+  );
   return (
     <>
-      <Text variant="button" color={isCancelled ? colors.textTertiary : colors.brand} isTabular>
-        {formatTime(batch.scheduledAt)}
-      </Text>
+      {!isStacked && time}
       <View style={styles.texts}>
+        {isStacked && time}
         <Text variant="bodyStrong" color={isCancelled ? colors.textTertiary : undefined} numberOfLines={1}>
           {getFirstLine(batch)}
         </Text>

@@ -8,10 +8,11 @@ import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, radii, sizes } from '../../theme';
 
-const CIRCLE_SIZE = 32;
+// Small enough that a day's count is nearer to its own number than to the next week's.
+const CIRCLE_SIZE = 28;
 const DOT_SIZE = 5;
-// A seventh of a 320 pt screen holds two digits up to this scale.
-const MAX_FONT_SCALE = 1.3;
+// The circle holds two digits up to this scale.
+const MAX_FONT_SCALE = 1.2;
 
 export type DayMark = {
   count?: number;

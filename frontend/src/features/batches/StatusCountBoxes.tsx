@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { StatusCounts } from '../../api/generated/types.gen';
 import { CountBox, CountBoxRow, statusAppearance } from '../../components';
@@ -17,18 +16,13 @@ export function StatusCountBoxes({ counts, scheduledLabel }: Props): ReactElemen
   return (
     <CountBoxRow>
       {COUNTED_STATUSES.map((status) => (
-        <View key={status} style={styles.column}>
-          <CountBox
-            count={counts?.[status]}
-            label={status === 'scheduled' ? scheduledLabel : t(`common.status.${status}`)}
-            tone={statusAppearance[status].tone}
-          />
-        </View>
+        <CountBox
+          key={status}
+          count={counts?.[status]}
+          label={status === 'scheduled' ? scheduledLabel : t(`common.status.${status}`)}
+          tone={statusAppearance[status].tone}
+        />
       ))}
     </CountBoxRow>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-});

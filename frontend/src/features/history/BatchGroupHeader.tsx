@@ -9,8 +9,8 @@ import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
 import { getFirstLine } from '../batches/batchRules';
-import { firstCellStyle } from '../batches/RecipientRow';
 import { useOpenCompose } from '../compose/useOpenCompose';
+import { CardRow } from '../recipients/CardRow';
 
 type Props = { batch: BatchResponse; isResendPending: boolean; onResend: (batch: BatchResponse) => void };
 
@@ -22,33 +22,35 @@ export function BatchGroupHeader({ batch, isResendPending, onResend }: Props): R
   const author = t('history.batch.author', { name: batch.createdByName });
 
   return (
-    <View style={[firstCellStyle, styles.header]}>
-      <Touchable
-        feedback="dim"
-        onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
-        style={styles.texts}
-      >
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {getFirstLine(batch)}
-        </Text>
-        <Text variant="caption" color={colors.textTertiary} isTabular>
-          {[formatTime(batch.scheduledAt), batch.type, author].join(' · ')}
-        </Text>
-      </Touchable>
-      {batch.counts.failed > 0 ? (
-        <TextButton
-          label={t('history.resend.button', { count: batch.counts.failed })}
-          disabled={isResendPending}
-          onPress={() => onResend(batch)}
-        />
-      ) : (
-        <TextButton label={t('history.useAgain')} onPress={() => openMessage(batch)} />
-      )}
-    </View>
+    <CardRow isFirst isLast={false}>
+      <View style={styles.header}>
+        <Touchable
+          feedback="dim"
+          onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+          style={styles.texts}
+        >
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {getFirstLine(batch)}
+          </Text>
+          <Text variant="caption" color={colors.textTertiary} isTabular>
+            {[formatTime(batch.scheduledAt), batch.type, author].join(' · ')}
+          </Text>
+        </Touchable>
+        {batch.counts.failed > 0 ? (
+          <TextButton
+            label={t('history.resend.button', { count: batch.counts.failed })}
+            disabled={isResendPending}
+            onPress={() => onResend(batch)}
+          />
+        ) : (
+          <TextButton label={t('history.useAgain')} onPress={() => openMessage(batch)} />
+        )}
+      </View>
+    </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
 });

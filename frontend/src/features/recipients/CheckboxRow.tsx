@@ -39,7 +39,7 @@ export function CheckboxRow({
           {title}
         </Text>
         {description !== '' && (
-          <Text variant="caption" color={colors.textTertiary} isTabular>
+          <Text variant="caption" color={colors.textTertiary}>
             {description}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, RemovableChip, Text, TextButton } from '../../components';
+import { Card, Chip, RemovableChip, Text, TextButton, useScaledWidth } from '../../components';
 import { colors, spacing } from '../../theme';
 import { countExcessRecipients } from './mergeRecipients';
 import { OverLimitNotice } from './OverLimitNotice';
@@ -13,6 +13,9 @@ import { useLabelledRecipients } from './useLabelledRecipients';
 
 /** Includes the "+N more" chip. */
 const MAX_CHIP_COUNT = 4;
+/** Below this width each chip takes a line, and four would push the editor off the screen. */
+const MIN_REGULAR_WIDTH = 350;
+const COMPACT_MAX_CHIP_COUNT = 2;
 
 /** Memoized, so that a keystroke in the message body renders no chip. */
 export const RecipientBar = memo(function RecipientBar(): ReactElement {
@@ -22,10 +25,12 @@ export const RecipientBar = memo(function RecipientBar(): ReactElement {
   const mergedCount = useRecipientStore((state) => state.entries.length - state.recipients.length);
   const removeRecipients = useRecipientStore((state) => state.removeRecipients);
 
+  const maxChipCount = useScaledWidth() < MIN_REGULAR_WIDTH ? COMPACT_MAX_CHIP_COUNT : MAX_CHIP_COUNT;
+
   const isEmpty = recipients.length === 0;
   // The last recipients are the visible ones, so that a number shows up as soon as it is added.
   const visibleRecipients =
-    recipients.length > MAX_CHIP_COUNT ? recipients.slice(1 - MAX_CHIP_COUNT) : recipients;
+    recipients.length > maxChipCount ? recipients.slice(1 - maxChipCount) : recipients;
   const hiddenCount = recipients.length - visibleRecipients.length;
 
   function openRecipientList(): void {

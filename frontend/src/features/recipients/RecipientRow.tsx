@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipientSource } from '../../api/generated/types.gen';
-import { IconBadge, IconButton, type IconName, Text } from '../../components';
+import { IconButton, Text } from '../../components';
 import { formatPhone } from '../../rules/phone';
 import { colors, spacing } from '../../theme';
 import { CardRow } from './CardRow';
+import { SourceBadge } from './SourceBadge';
 
 type Props = {
   label: string;
@@ -15,12 +16,6 @@ type Props = {
   isFirst: boolean;
   isLast: boolean;
   onRemove: (phone: string, label: string) => void;
-};
-
-const SOURCE_ICONS: Record<RecipientSource, IconName> = {
-  guardian: 'users',
-  contact: 'book',
-  manual: 'hash',
 };
 
 export const RecipientRow = memo(function RecipientRow({
@@ -38,10 +33,10 @@ export const RecipientRow = memo(function RecipientRow({
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
-        <IconBadge icon={SOURCE_ICONS[source]} size={36} />
+        <SourceBadge source={source} />
         <View style={styles.texts} accessible>
           <Text variant="bodyStrong">{label}</Text>
-          <Text variant="caption" color={colors.textTertiary} isTabular>
+          <Text variant="caption" color={colors.textTertiary}>
             {label === displayNumber ? sourceName : `${displayNumber} · ${sourceName}`}
           </Text>
         </View>
@@ -62,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1, marginLeft: spacing.md },
 });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, showToast, useModal } from '../../components';
+import { Button, showToast, useModal, useScaledWidth } from '../../components';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { NumberSheet } from './NumberSheet';
@@ -16,7 +16,7 @@ export function SourceButtons(): ReactElement {
   const navigation = useNavigation();
   const { contacts } = useServices();
   const numberSheet = useModal();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = useScaledWidth() >= MIN_WIDTH_FOR_ICONS;
 
   // The tap requests the permission. The picker only reads it, and explains a denial.
   async function openContactPicker(): Promise<void> {

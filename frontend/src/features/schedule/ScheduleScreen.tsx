@@ -112,7 +112,11 @@ export function ScheduleScreen(): ReactElement {
             )}
             <SectionHeader
               title={formatLongDate(date)}
-              detail={monthQuery.data && t('schedule.scheduledCount', { count: selectableBatches.length })}
+              detail={
+                selectableBatches.length > 0
+                  ? t('schedule.scheduledCount', { count: selectableBatches.length })
+                  : undefined
+              }
               action={
                 selection.isSelecting && (
                   <SelectAllButton selection={selection} selectableBatches={selectableBatches} />

@@ -8,6 +8,7 @@ export const attendance = {
     detail: '{{time}} · {{present}} of {{total}} here',
     arrived: 'Mark all arrived',
     left: 'Mark all left',
+    short: { arrived: 'All arrived', left: 'All left' },
     actionLabel: '{{action}}, {{className}}',
   },
   sheet: {

@@ -15,9 +15,9 @@ export const common = {
   undo: 'Undo',
   loadError: {
     title: 'Couldn’t load this',
-    message: 'Something went wrong. Try again in a moment.',
+    message: 'Something went wrong. Please try again.',
     offlineTitle: 'You’re offline',
-    offlineMessage: 'Check your Wi-Fi or mobile data, then try again.',
+    offlineMessage: 'Check your Wi-Fi or mobile data.',
   },
   noResults: {
     title: 'No matches',

@@ -21,7 +21,7 @@ export const compose = {
   clearDraft: {
     title: 'Clear this message?',
     message: 'Its text, photos and recipients will be removed.',
-    cancel: 'Keep it',
+    cancel: 'Keep draft',
   },
   replaceDraft: {
     title: 'Replace your draft?',
@@ -185,7 +185,7 @@ export const compose = {
     cancelledMessage: 'No one gets it.',
     timeMoved: 'The send time changed after your review. It is now {{dateTime}}.',
     earlierTitle: 'Nothing new was sent',
-    earlierMessage: 'Your earlier attempt did go through. {{outcome}}',
+    earlierMessage: 'Your earlier attempt was accepted. {{outcome}}',
     draftKept: 'Any changes you made since that attempt haven’t been sent. They are still in your draft.',
     clearDraft: 'Clear the draft',
     reported: '{{reported, number}} of {{total, number}} reported',

@@ -15,7 +15,7 @@ export const errors = {
     payloadTooLarge:
       'That is too large to send. A photo can be up to 300 KB, and a message can have up to 1,000 recipients.',
     serviceUnavailable: 'The server isn’t available right now. Try again in a moment.',
-    internalError: 'Something went wrong. Try again in a moment.',
+    internalError: 'Something went wrong. Please try again.',
     unauthorized: 'Your session has ended. Sign in again to continue.',
     wrongCredentials: 'Wrong credentials. Check your username and password.',
     accountDisabled: 'Account disabled. Ask your academy administrator to turn it back on.',

@@ -31,7 +31,7 @@ export const history = {
   },
   day: {
     emptyTitle: 'No messages on this day',
-    emptyMessage: 'Go back and pick a day that has a count or a dot.',
+    emptyMessage: 'Pick a day that has a count or a dot.',
     noResults: {
       sent: 'No successful texts',
       failed: 'No failed texts',

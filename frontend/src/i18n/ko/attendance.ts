@@ -10,6 +10,7 @@ export const attendance: typeof english = {
     detail: '{{time}} · 현재 {{present}}/{{total}}명',
     arrived: '모두 등원',
     left: '모두 하원',
+    short: { arrived: '모두 등원', left: '모두 하원' },
     actionLabel: '{{className}} {{action}}',
   },
   sheet: {
@@ -60,11 +61,11 @@ export const attendance: typeof english = {
     notPresent_other: '미등원 학생 {{count, number}}명의 보호자에게 문자 보내기',
   },
   empty: {
-    noClassTitle: '오늘 수업이 있는 학생이 없어요.',
+    noClassTitle: '오늘 수업이 있는 학생이 없어요',
     noClassMessage: '수업이 없는 학생도 출결을 처리할 수 있어요.',
     showAll: '전체 학생 보기',
-    noStudentsTitle: '등록된 학생이 없어요',
-    noStudentsMessage: '관리자가 관리자 콘솔에서 학생을 등록할 수 있어요.',
+    noStudentsTitle: '아직 학생이 없어요',
+    noStudentsMessage: '학생은 관리자가 학원 관리 페이지에서 등록해요.',
     otherMatchesTitle: '이 목록에는 없어요',
     otherMatchesMessage_one: '전체 학생 중에 “{{query}}” 검색 결과가 {{count, number}}명 있어요.',
     otherMatchesMessage_other: '전체 학생 중에 “{{query}}” 검색 결과가 {{count, number}}명 있어요.',

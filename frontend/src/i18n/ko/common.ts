@@ -17,13 +17,13 @@ export const common: typeof english = {
   undo: '되돌리기',
   loadError: {
     title: '불러오지 못했어요',
-    message: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    message: '잠시 후 다시 시도해 주세요.',
     offlineTitle: '오프라인 상태예요',
-    offlineMessage: 'Wi-Fi나 모바일 데이터를 확인하고 다시 시도해 주세요.',
+    offlineMessage: 'Wi-Fi나 모바일 데이터를 확인해 주세요.',
   },
   noResults: {
     title: '검색 결과가 없어요',
-    message: '“{{query}}” 검색 결과가 없어요. 철자를 확인하거나 더 짧게 입력해 보세요.',
+    message: '검색어(“{{query}}”)를 확인하거나 더 짧게 입력해 보세요.',
   },
   offline: {
     banner: '오프라인 · 연결을 확인해 주세요',

@@ -109,7 +109,7 @@ export const compose: typeof english = {
     scheduledDetail: '그 전까지 취소할 수 있어요',
     youChose: '처음 고른 시간',
     change: '변경',
-    changeTime: '보낼 시간 변경',
+    changeTime: '발송 시간 변경',
     adjustment: {
       weekend: '주말에는 문자를 보내지 않아서 {{weekday}} {{time}}에 보내요.',
       outsideWindow: '발송 가능 시간({{start}}~{{end}})이 아니어서 {{weekday}} {{time}}에 보내요.',
@@ -137,8 +137,8 @@ export const compose: typeof english = {
     editMessage: '문자 수정',
   },
   duplicates: {
-    leftOut_one: '같은 날 같은 문자를 이미 받는 {{count, number}}명은 뺐어요.',
-    leftOut_other: '같은 날 같은 문자를 이미 받는 {{count, number}}명은 뺐어요.',
+    leftOut_one: '그날 같은 문자가 이미 발송됐거나 예약된 {{count, number}}명은 뺐어요.',
+    leftOut_other: '그날 같은 문자가 이미 발송됐거나 예약된 {{count, number}}명은 뺐어요.',
     included_one: '{{count, number}}명은 같은 날 같은 문자를 한 번 더 받아요.',
     included_other: '{{count, number}}명은 같은 날 같은 문자를 한 번 더 받아요.',
     showAll: '{{total, number}}명 모두 보기',
@@ -181,7 +181,7 @@ export const compose: typeof english = {
     partlySentMessage: '이유는 발송 내역에서 볼 수 있어요.',
     cancelledTitle: '예약이 취소됐어요',
     cancelledMessage: '아무에게도 보내지 않아요.',
-    timeMoved: '확인한 뒤 보낼 시간이 바뀌었어요. 새 시간: {{dateTime}}',
+    timeMoved: '확인하는 사이에 발송 시간이 바뀌었어요. {{dateTime}}에 보내요.',
     earlierTitle: '새로 보내지 않았어요',
     earlierMessage: '앞서 시도한 문자가 이미 접수됐어요. {{outcome}}',
     draftKept: '그 뒤에 고친 내용은 보내지 않았고, 작성 화면에 남아 있어요.',
@@ -191,6 +191,6 @@ export const compose: typeof english = {
     recipients_other: '받는 사람 {{count, number}}명',
     waiting: '대기',
     viewInHistory: '발송 내역 보기',
-    viewScheduled: '예약 보기 · 취소',
+    viewScheduled: '예약 확인 또는 취소',
   },
 };

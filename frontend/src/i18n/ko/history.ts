@@ -2,7 +2,7 @@ import type { history as english } from '../en/history';
 
 export const history: typeof english = {
   latest: '최근 발송',
-  useAgain: '다시 쓰기',
+  useAgain: '다시 사용',
   calendar: {
     previousMonth: '이전 달',
     nextMonth: '다음 달',
@@ -33,7 +33,7 @@ export const history: typeof english = {
   },
   day: {
     emptyTitle: '이날은 문자가 없어요',
-    emptyMessage: '달력에서 숫자나 점이 있는 날을 골라 보세요.',
+    emptyMessage: '숫자나 점이 있는 날을 골라 보세요.',
     noResults: {
       sent: '성공한 문자가 없어요',
       failed: '실패한 문자가 없어요',

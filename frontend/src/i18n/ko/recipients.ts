@@ -19,7 +19,7 @@ export const recipients: typeof english = {
   guardianPicker: {
     title: '보호자',
     search: '학생 또는 반 검색',
-    noClass: '반 미배정',
+    noClass: '반 없음',
     noNumber: '보호자 번호 없음',
     noNumberCount: '보호자 번호가 없는 학생 {{studentCount, number}}명',
     partial: '{{guardians}}만 선택',
@@ -32,7 +32,7 @@ export const recipients: typeof english = {
     prompt: '학생을 선택해 주세요',
     add_one: '보호자 {{count, number}}명 추가',
     add_other: '보호자 {{count, number}}명 추가',
-    emptyTitle: '아직 등록된 학생이 없어요',
+    emptyTitle: '아직 학생이 없어요',
     emptyMessage: '관리자에게 학생 등록을 요청해 주세요. 연락처에서 고르거나 번호를 입력할 수도 있어요.',
   },
   contactPicker: {
@@ -50,7 +50,7 @@ export const recipients: typeof english = {
     shareMore: '더 허용하기',
     emptyTitle: '번호가 있는 연락처가 없어요',
     emptyMessage: '휴대폰에 연락처를 저장해 주세요. 보호자를 고르거나 번호를 입력할 수도 있어요.',
-    readFailed: '연락처를 읽지 못했어요.',
+    readFailed: '연락처를 읽지 못했어요. 보호자 선택과 번호 입력은 그대로 쓸 수 있어요.',
     openFailed: '연락처를 열지 못했어요. 다시 시도해 주세요.',
   },
   number: {
@@ -61,8 +61,8 @@ export const recipients: typeof english = {
     hint: '여러 번호를 한 번에 붙여 넣어도 돼요.',
     add: '추가',
     invalid: '010으로 시작하는 10~11자리 번호를 입력해 주세요.',
-    added_one: '{{count, number}}개를 추가했어요. 나머지를 고쳐 주세요.',
-    added_other: '{{count, number}}개를 추가했어요. 나머지를 고쳐 주세요.',
+    added_one: '번호 {{count, number}}개를 추가했어요. 나머지를 고쳐 주세요.',
+    added_other: '번호 {{count, number}}개를 추가했어요. 나머지를 고쳐 주세요.',
   },
   list: {
     title: '받는 사람',
@@ -74,6 +74,6 @@ export const recipients: typeof english = {
     removeAllMessage: '작성한 내용은 그대로 남아요.',
     emptyTitle: '받는 사람이 없어요',
     emptyMessage: '보호자나 연락처를 고르거나 번호를 입력해 주세요.',
-    backToMessage: '문자로 돌아가기',
+    backToMessage: '문자 작성으로 돌아가기',
   },
 };

@@ -32,8 +32,8 @@ export const schedule: typeof english = {
   },
   detail: {
     title: '문자 상세',
-    sendTime: '발송 시각',
-    requestedTime: '처음 요청한 시각',
+    sendTime: '발송 시간',
+    requestedTime: '처음 고른 시간',
     author: '작성자',
     type: '종류',
     waiting: '대기',

@@ -16,8 +16,8 @@ export const settings: typeof english = {
     timeZone: '시간대',
     seoul: '서울',
     footnotes: {
-      admin: '학원 설정은 관리자 콘솔에서 바꿀 수 있어요.',
-      staff: '학원 설정은 관리자가 관리자 콘솔에서 바꿔요.',
+      admin: '학원 설정은 학원 관리 페이지에서 바꿀 수 있어요.',
+      staff: '학원 설정은 관리자가 바꿀 수 있어요.',
     },
   },
   app: { title: '앱', language: '언어', version: '버전' },

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../../api/generated/types.gen';
-import { Card, CountBox, CountBoxRow, Pill, Text } from '../../../components';
+import { Card, Pill, Text } from '../../../components';
 import { colors, radii, spacing } from '../../../theme';
+import { StatusCountBoxes } from '../../batches/StatusCountBoxes';
 
 type Props = { batch: BatchResponse };
 
@@ -34,13 +35,7 @@ export function DeliveryProgress({ batch }: Props): ReactElement {
           {hasStarted ? progressText : t('compose.result.recipients', { count: batch.recipientCount })}
         </Text>
       </Card>
-      {hasStarted && (
-        <CountBoxRow>
-          <CountBox count={sent} label={t('common.status.sent')} tone="success" />
-          <CountBox count={failed} label={t('common.status.failed')} tone="danger" />
-          <CountBox count={scheduled} label={t('compose.result.waiting')} tone="neutral" />
-        </CountBoxRow>
-      )}
+      {hasStarted && <StatusCountBoxes counts={batch.counts} scheduledLabel={t('compose.result.waiting')} />}
     </>
   );
 }

@@ -30,7 +30,13 @@ export function PreviewCard({ preview }: Props): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="overline" color={colors.textTertiary} aria-live="polite" style={styles.name}>
+        <Text
+          variant="overline"
+          color={colors.textTertiary}
+          aria-live="polite"
+          numberOfLines={2}
+          style={styles.name}
+        >
           {t('compose.review.previewOf', { name: formatRecipientLabel(recipient, t) })}
         </Text>
         {recipients.length > 1 && (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BatchPreviewResponse } from '../../../api/generated/types.gen';
-import { Card, IconBadge, Notice, Text, TextButton } from '../../../components';
+import { Card, IconBadge, Notice, Text, TextButton, useScaledWidth } from '../../../components';
 import { useDateFormatter } from '../../../i18n/dates';
 import { useAcademy } from '../../../session/account';
 import { colors, spacing } from '../../../theme';
@@ -15,7 +15,7 @@ type Props = { preview: BatchPreviewResponse; isSendNow: boolean; onChange: () =
 
 export function SendTimeCard({ preview, isSendNow, onChange, disabled }: Props): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const academy = useAcademy();
   const { formatDateTime, formatWeekday, formatTime } = useDateFormatter(academy.utcOffset);
   const { requestedAt, scheduledAt, adjustmentReason } = preview;
@@ -23,7 +23,7 @@ export function SendTimeCard({ preview, isSendNow, onChange, disabled }: Props):
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+        {scaledWidth >= MIN_WIDTH_FOR_ICON && (
           <IconBadge icon={requestedAt ? 'clock' : 'send'} shape="square" />
         )}
         <View style={styles.texts}>
