@@ -56,9 +56,9 @@ it.each([
 });
 
 it.each([
-  [/Minji’s Mom/, /010-5550-0111 · GuardianSent$/],
-  [/Bus driver/, /010-5550-0190 · ContactScheduled$/],
-  [/010-5550-0142/, /Typed numberPhone off or out of reachFailed$/],
+  [/Minji’s Mom/, /010-5550-0111 · Guardian.?Sent$/],
+  [/Bus driver/, /010-5550-0190 · Contact.?Scheduled$/],
+  [/010-5550-0142/, /Typed numberPhone off or out of reach.?Failed$/],
 ])('shows the status, number, source and reason of %s', async (name, expectedText) => {
   await renderDay();
 
