@@ -6,8 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from celery import Celery
-from pydantic_core import to_json
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from kkachi.academies.models import Academy
@@ -16,23 +15,15 @@ from kkachi.batches.addressees import resolve_addressees
 from kkachi.batches.duplicates import find_duplicate_phones
 from kkachi.batches.history import get_batch
 from kkachi.batches.message import Message, prepare_message, render_body
-from kkachi.batches.models import BatchState, MessageBatch
+from kkachi.batches.models import BatchState, MessageBatch, Recipient, RecipientStatus
 from kkachi.batches.schemas import Addressee, BatchPreviewResponse, BatchRequest, BatchResponse
 from kkachi.batches.send_time import SendTime, plan_send_time
+from kkachi.database import insert_rows
 from kkachi.delivery.jobs import enqueue_senders
 from kkachi.errors import ConflictError, ErrorCode
 from kkachi.events.publisher import publish_after_commit
 from kkachi.events.schemas import BatchEvent
 from kkachi.media.service import mark_images_attached, validate_image_keys
-
-# Passing the rows as one JSON parameter is several times as fast as binding each row's values.
-INSERT_RECIPIENTS_STATEMENT = text("""
-    INSERT INTO recipients (id, batch_id, status, updated_at, next_attempt_at,
-        index, phone, name, source, guardian_ids, student_ids, student_names, rendered_body)
-    SELECT gen_random_uuid(), :batch_id, 'scheduled', :now, :next_attempt_at,
-        index, phone, name, source, guardian_ids, student_ids, student_names, rendered_body
-    FROM json_populate_recordset(CAST(NULL AS recipients), :rows)
-""")
 
 
 @dataclass(frozen=True)
@@ -158,17 +149,13 @@ def insert_recipients(session: Session, *, batch_id: UUID, plan: BatchPlan, now:
     rows = [
         {
             **vars(addressee),
+            "batch_id": batch_id,
             "index": index,
             "rendered_body": render_body(plan.message.body, addressee.student_names),
+            "status": RecipientStatus.SCHEDULED,
+            "updated_at": now,
+            "next_attempt_at": now if plan.is_immediate else None,
         }
         for index, addressee in enumerate(plan.addressees)
     ]
-    session.execute(
-        INSERT_RECIPIENTS_STATEMENT,
-        {
-            "rows": to_json(rows).decode(),
-            "batch_id": batch_id,
-            "now": now,
-            "next_attempt_at": now if plan.is_immediate else None,
-        },
-    )
+    insert_rows(session, Recipient, rows)
