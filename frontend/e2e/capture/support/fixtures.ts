@@ -8,8 +8,8 @@ import { SAMPLES, type Sample } from './samples';
 export { expect };
 
 const APP_VIEWPORTS = [
-  { width: 320, height: 568 },
   { width: 390, height: 844 },
+  { width: 320, height: 568 },
 ];
 // The next page loads at the last size, and on a phone the navigation scrolls to its current link on load.
 const CONSOLE_VIEWPORTS = [
@@ -59,6 +59,7 @@ export const test = base.extend<Fixtures>({
         await element.evaluateAll(([node]) => node?.scrollIntoView({ block: 'nearest' }));
         await saveStableScreenshot(page, `screenshots/${language}/app-${width}/${name}.png`, false);
       }
+      await page.setViewportSize(APP_VIEWPORTS[0]);
     }),
   captureConsole: ({ page, language }, use) =>
     use(async (name) => {

@@ -20,6 +20,7 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <View style={styles.topSpacer} />
         <Logo />
         <View style={styles.heading}>
           <Text variant="title">{t('auth.title')}</Text>
@@ -36,6 +37,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xl },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  topSpacer: { flexGrow: 1, maxHeight: 56 },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });

@@ -23,7 +23,7 @@ export function RecipientSummary({ recipient }: { recipient: RecipientResponse }
   const failureTone = isOutcomeUncertain(recipient) ? 'warning' : 'danger';
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isCompact && styles.compactSummary]}>
       {!isCompact && (
         <SourceBadge source={recipient.source} tone={recipient.failReason ? failureTone : undefined} />
       )}
@@ -71,5 +71,6 @@ export const RecipientRow = memo(function RecipientRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  compactSummary: { gap: spacing.xs },
   texts: { flex: 1, alignItems: 'flex-start' },
 });

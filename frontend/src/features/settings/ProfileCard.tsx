@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Pill, Text } from '../../components';
+import { Avatar, Card, Pill, Text, useIsStacked } from '../../components';
 import { useAcademy, useCurrentStaff } from '../../session/account';
 import { colors, spacing } from '../../theme';
 
@@ -10,10 +10,11 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const { displayName, role } = useCurrentStaff();
   const academy = useAcademy();
+  const isStacked = useIsStacked();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isStacked && styles.stacked]}>
       <Avatar name={displayName} size={56} isSolid />
-      <View style={styles.names}>
+      <View style={!isStacked && styles.names}>
         <Text variant="heading">{displayName}</Text>
         <Text variant="caption" color={colors.textTertiary}>
           {academy.name}
@@ -26,5 +27,6 @@ export function ProfileCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   names: { flex: 1 },
 });

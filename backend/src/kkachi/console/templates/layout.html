@@ -18,7 +18,7 @@
     <aside class="sidebar">
       <a class="brand" href="/admin/">
         <img src="/admin/static/logo.svg" alt="" width="44" height="44">
-        <span><strong>Kkachi</strong> <small>{{ signed_in_admin.academy_name }}</small></span>
+        <span><strong>{{ _("Kkachi") }}</strong> <small>{{ signed_in_admin.academy_name }}</small></span>
       </a>
       <nav class="navigation" aria-label="{{ _('Sections') }}">
         {% for section, icon_name, label in sections %}
