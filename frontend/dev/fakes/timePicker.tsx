@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toAcademyDate, useDateFormatter } from '../../src/i18n/dates';
+import { combineDateAndTime, toAcademyDate, useDateFormatter } from '../../src/i18n/dates';
 import type { TimePickerProps, TimePickerService } from '../../src/services/timePicker';
 import { colors, fonts, radii, sizes, spacing, typography } from '../../src/theme';
 
@@ -12,7 +12,7 @@ function BrowserPicker(props: TimePickerProps): ReactElement {
   const time = useDateFormatter(zone.utcOffset).formatTime(value);
 
   function changeValue(newDate: string, newTime: string): void {
-    const instant = new Date(`${newDate}T${newTime}:00${zone.utcOffset}`);
+    const instant = combineDateAndTime(newDate, newTime, zone.utcOffset);
     // An input reports an empty string while its value is incomplete.
     if (!Number.isNaN(instant.getTime())) onChange(instant);
   }

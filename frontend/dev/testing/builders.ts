@@ -10,7 +10,7 @@ export const TODAY = '2027-01-11';
 
 let phoneCount = 0;
 
-export function createPhone() {
+function createPhone() {
   phoneCount += 1;
   return `+82105551${String(phoneCount).padStart(4, '0')}`;
 }

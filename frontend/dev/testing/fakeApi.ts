@@ -5,7 +5,7 @@ import type { ErrorCode } from '../../src/api/generated/types.gen';
 /** A method and an OpenAPI path template, such as `PUT /attendance/{studentId}`. */
 type Route = `${'GET' | 'POST' | 'PUT'} /${string}`;
 
-export type FakeRequest = {
+type FakeRequest = {
   path: Record<string, string>;
   query: Record<string, string>;
   body: ReturnType<typeof JSON.parse>;

@@ -53,7 +53,7 @@ export function createAttendanceApi(
   return api;
 }
 
-/** Holds back the next response of `route`. The returned function sends it. */
+/** Defers the next response of `route`. The returned function sends it. */
 export function deferResponse(api: FakeApi, route: Parameters<FakeApi['once']>[0]) {
   let resolveResponse: (response: object) => void;
   const promise = new Promise((resolve) => (resolveResponse = resolve));

@@ -25,7 +25,7 @@ export type TestAcademy = {
   students: { id: string; name: string; guardians: GuardianResponse[] }[];
 };
 
-export type ReceivedText = {
+type ReceivedText = {
   phone: string;
   senderNumber: string;
   title: string | null;

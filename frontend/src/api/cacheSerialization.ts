@@ -67,7 +67,7 @@ export function serializeCache({ buster, timestamp, clientState }: PersistedClie
   return JSON.stringify({ buster, timestamp, queries });
 }
 
-function isUsable(query: StoredQuery): boolean {
+function isRestorable(query: StoredQuery): boolean {
   const isRecent = Date.now() - query.updatedAt <= MAX_QUERY_AGE_MS;
   return isRecent && getDataSchema(query)?.safeParse(query.data).success === true;
 }
@@ -104,6 +104,6 @@ export function deserializeCache(json: string): PersistedClient {
   return {
     buster,
     timestamp,
-    clientState: { mutations: [], queries: queries.filter(isUsable).map(toDehydratedQuery) },
+    clientState: { mutations: [], queries: queries.filter(isRestorable).map(toDehydratedQuery) },
   };
 }

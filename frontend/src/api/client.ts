@@ -3,7 +3,7 @@ import { AxiosError, isAxiosError, type InternalAxiosRequestConfig } from 'axios
 import { isOnline } from './connection';
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The axios instance behind every generated API function. */
 export const httpClient = client.instance;
@@ -13,7 +13,7 @@ export function isAuthRequest(config: InternalAxiosRequestConfig): boolean {
 }
 
 function rejectOfflineWrite(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
-  // Reads and token refreshes pass, because they are how the app learns that the server is back.
+  // Reads and auth requests are not blocked, because their responses show that the server is reachable.
   if (!isOnline() && config.method !== 'get' && !isAuthRequest(config)) {
     throw new AxiosError(
       `${config.method} ${config.url} blocked while offline`,

@@ -7,7 +7,7 @@ import { zErrorResponse } from './generated/zod.gen';
 
 const PROXY_FAILURE_STATUSES = [502, 503, 504];
 
-/** A request failed because its session ended. The app is already on its way to Sign-in. */
+/** A request failed because its session ended. The navigator then renders Sign-in. */
 export class SessionEndedError extends Error {}
 
 export function getHttpStatus(error: unknown): number | undefined {
@@ -61,7 +61,7 @@ export function getErrorMessage(error: unknown): string {
   if (isTimeoutError(error)) {
     return i18n.t('errors.timeout');
   }
-  // A reverse proxy answers these statuses without a code.
+  // A reverse proxy returns these statuses without an error code.
   if (getHttpStatus(error) === 413) {
     return i18n.t('errors.codes.payloadTooLarge');
   }

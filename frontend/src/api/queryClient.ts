@@ -1,4 +1,10 @@
-import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { isRetryableError, isServerUnreachableError, isTimeoutError, showErrorToast } from './errors';
 import { getAcademyQueryKey } from './generated/@tanstack/react-query.gen';
@@ -20,20 +26,22 @@ export function getOperationName(queryKey: QueryKey): OperationName | undefined 
   return (queryKey[0] as { _id?: OperationName } | undefined)?._id;
 }
 
+export function createOperationFilter(operationNames: OperationName[]): QueryFilters {
+  return { predicate: ({ queryKey }) => operationNames.some((name) => name === getOperationName(queryKey)) };
+}
+
 export function invalidateOperations(
   queryClient: QueryClient,
   operationNames: OperationName[],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) => operationNames.some((name) => name === getOperationName(query.queryKey)),
-  });
+  return queryClient.invalidateQueries(createOperationFilter(operationNames));
 }
 
 export function invalidateBatchQueries(queryClient: QueryClient): Promise<void> {
   return invalidateOperations(queryClient, BATCH_OPERATIONS);
 }
 
-/** The academy query doubles as the reachability check: see `useAcademySync`. */
+/** The academy query is also the reachability check: see `useAcademySync`. */
 export function checkServerReachability(queryClient: QueryClient): void {
   void queryClient.refetchQueries({ queryKey: getAcademyQueryKey() }, { cancelRefetch: false });
 }
@@ -65,14 +73,14 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         gcTime: GARBAGE_COLLECTION_TIME_MS,
-        // A timeout has already cost 15 s, so the user decides whether to retry it.
+        // A timeout has already taken 15 s, so the user decides whether to retry it.
         retry: (failureCount, error) =>
           failureCount === 0 && isRetryableError(error) && !isTimeoutError(error),
         retryDelay: 500,
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
       },
-      // The default mode would queue a write while offline and send it later, unseen.
+      // The default mode would queue a write while offline and send it later without the user's confirmation.
       mutations: { networkMode: 'always' },
     },
   });

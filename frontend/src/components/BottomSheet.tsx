@@ -55,7 +55,7 @@ function SheetPanel({ isVisible, onClose, title, children, testID }: Props): Rea
     .onEnd(({ translationY, velocityY }) => {
       const isDismissed = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
       if (isDismissed) scheduleOnRN(onClose);
-      // A dismissed sheet unmounts before the delay ends, unless its owner declines to close it.
+      // A dismissed sheet unmounts before the delay ends, unless `onClose` leaves it open.
       dragOffset.set(withDelay(isDismissed ? RESTORE_DELAY_MS : 0, withSpring(0)));
     });
 

@@ -6,16 +6,10 @@ import { Touchable } from './Touchable';
 
 export const CARD_PADDING = 14;
 
-type Props = {
-  children: ReactNode;
-  onPress?: () => void;
-  accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
-};
+type Props = { children: ReactNode; onPress?: () => void; style?: StyleProp<ViewStyle> };
 
-export function Card({ onPress, accessibilityLabel, style, ...viewProps }: Props): ReactElement {
-  const sharedProps = { 'aria-label': accessibilityLabel, style: [cardStyle, style], ...viewProps };
+export function Card({ children, onPress, style }: Props): ReactElement {
+  const sharedProps = { children, style: [cardStyle, style] };
   return onPress ? <Touchable onPress={onPress} {...sharedProps} /> : <View {...sharedProps} />;
 }
 

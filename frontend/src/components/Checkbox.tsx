@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 
 type Props = { state: boolean | 'mixed'; disabled?: boolean };
 
-/** Only the drawing: the enclosing row takes the press, the `checkbox` role and `aria-checked`. */
+/** Not interactive: the enclosing row handles the press, the `checkbox` role and `aria-checked`. */
 export function Checkbox({ state, disabled = false }: Props): ReactElement {
   return (
     <View style={[styles.box, state !== false && styles.checked, disabled && styles.disabled]}>

@@ -12,7 +12,6 @@ type Props = {
   color?: string;
   size?: number;
   disabled?: boolean;
-  testID?: string;
 };
 
 export function IconButton({

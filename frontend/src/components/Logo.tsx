@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
-type Props = { size?: number };
+const SIZE = 68;
 
-export function Logo({ size = 68 }: Props): ReactElement {
+export function Logo(): ReactElement {
   return (
-    <Image aria-hidden source={require('../../assets/logo.png')} style={{ width: size, height: size }} />
+    <Image aria-hidden source={require('../../assets/logo.png')} style={{ width: SIZE, height: SIZE }} />
   );
 }

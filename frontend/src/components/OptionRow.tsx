@@ -16,25 +16,15 @@ type Props = {
   tone?: Tone;
   /** When defined, the row is a radio button. */
   isSelected?: boolean;
-  testID?: string;
 };
 
-export function OptionRow({
-  label,
-  onPress,
-  description,
-  icon,
-  tone,
-  isSelected,
-  testID,
-}: Props): ReactElement {
+export function OptionRow({ label, onPress, description, icon, tone, isSelected }: Props): ReactElement {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
       style={[cardStyle, styles.row, isSelected && styles.selected]}
-      testID={testID}
     >
       {icon && <IconBadge icon={icon} tone={tone} shape="square" />}
       <View style={styles.texts}>

@@ -7,9 +7,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { inputTextStyle } from './TextField';
 
-type Props = { value: string; onChangeText: (value: string) => void; placeholder: string; testID?: string };
+type Props = { value: string; onChangeText: (value: string) => void; placeholder: string };
 
-export function SearchField({ value, onChangeText, placeholder, testID }: Props): ReactElement {
+export function SearchField({ value, onChangeText, placeholder }: Props): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -29,7 +29,6 @@ export function SearchField({ value, onChangeText, placeholder, testID }: Props)
         placeholder={placeholder}
         placeholderTextColor={colors.textTertiary}
         style={[inputTextStyle, styles.input]}
-        testID={testID}
         value={value}
       />
       {value !== '' && (

@@ -14,7 +14,7 @@ type Props = {
   icon: IconName;
   color: string;
   onAction: () => void;
-  /** `reveal` uncovers a button to tap; `trigger` acts when the swipe is released. */
+  /** `reveal` displays a button to tap; `trigger` acts when the swipe is released. */
   mode?: 'reveal' | 'trigger';
   isEnabled?: boolean;
   children: ReactNode;

@@ -9,9 +9,9 @@ import type { Language } from '.';
 import { useLanguage } from './language';
 
 /** An instant (Date, ISO timestamp or epoch milliseconds), or a calendar date as YYYY-MM-DD. */
-export type DateInput = Date | string | number;
+type DateInput = Date | string | number;
 
-export type DateFormatter = {
+type DateFormatter = {
   formatTime: (date: DateInput) => string;
   formatLongDate: (date: DateInput) => string;
   formatShortDate: (date: DateInput) => string;
@@ -31,10 +31,15 @@ const FORMATS = {
   ko: { locale: ko, longDate: 'M월 d일 EEEE', shortDate: 'M월 d일 (EEE)', month: 'yyyy년 M월' },
 };
 
+/** `date` is YYYY-MM-DD and `time` is HH:mm, both at `utcOffset`. */
+export function combineDateAndTime(date: string, time: string, utcOffset: string): Date {
+  return new Date(`${date}T${time}:00${utcOffset}`);
+}
+
 /** A calendar date becomes midnight of that day at `utcOffset`. */
 export function toInstant(date: DateInput, utcOffset: string): Date {
   const isCalendarDate = typeof date === 'string' && CALENDAR_DATE_PATTERN.test(date);
-  return new Date(isCalendarDate ? `${date}T00:00:00${utcOffset}` : date);
+  return isCalendarDate ? combineDateAndTime(date, '00:00', utcOffset) : new Date(date);
 }
 
 /** Returns the time at `utcOffset` as YYYY-MM-DDTHH:mm. */

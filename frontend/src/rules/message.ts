@@ -3,7 +3,7 @@ export const MAX_BODY_BYTES = 2000;
 export const MAX_TITLE_BYTES = 40;
 export const MAX_IMAGE_COUNT = 3;
 
-export type MessageType = 'SMS' | 'LMS' | 'MMS';
+type MessageType = 'SMS' | 'LMS' | 'MMS';
 
 /** `type` is null when `byteCount` exceeds MAX_BODY_BYTES. */
 export type MessageClassification = { byteCount: number; type: MessageType | null };

@@ -19,3 +19,8 @@ export function normalizePhone(input: string): string | null {
 export function formatPhone(phone: string): string {
   return phone.replace(E164_MOBILE_NUMBER, '010-$1-$2');
 }
+
+/** Distinguishes people with the same name: "Mom" becomes "Mom (6789)". */
+export function appendLastDigits(label: string, phone: string): string {
+  return `${label} (${phone.slice(-4)})`;
+}

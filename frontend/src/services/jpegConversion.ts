@@ -20,7 +20,7 @@ function countDecodedBytes(base64: string): number {
 }
 
 /** The manipulator applies the EXIF orientation while decoding, and keeps no other metadata. */
-async function withDecodedImage<Result>(
+async function runWithDecodedImage<Result>(
   uri: string,
   action: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
@@ -54,9 +54,9 @@ async function saveJpegWithinLimits(image: ImageRef, maxSide = MAX_SIDE_PIXELS):
   return saveJpegWithinLimits(image, Math.floor(Math.max(width, height) * REDUCTION_FACTOR));
 }
 
-/** Android's JPEG encoder turns transparency black, and the manipulator has no native background fill. */
+/** Android's JPEG encoder writes transparent pixels as black, and the manipulator has no native background fill. */
 async function removeTransparency(pngUri: string): Promise<string> {
-  const scaledPng = await withDecodedImage(pngUri, (image) =>
+  const scaledPng = await runWithDecodedImage(pngUri, (image) =>
     saveScaled(image, MAX_SIDE_PIXELS, { format: SaveFormat.PNG }),
   );
   return compositeOverWhite(scaledPng.base64) ?? scaledPng.uri;
@@ -64,5 +64,5 @@ async function removeTransparency(pngUri: string): Promise<string> {
 
 export async function convertToJpeg(photo: { uri: string; mimeType: string }): Promise<JpegPhoto> {
   const opaqueUri = photo.mimeType === 'image/png' ? await removeTransparency(photo.uri) : photo.uri;
-  return withDecodedImage(opaqueUri, saveJpegWithinLimits);
+  return runWithDecodedImage(opaqueUri, saveJpegWithinLimits);
 }

@@ -146,7 +146,7 @@ it('reconnects when the refresh fails', async () => {
   expect(await measureReconnectDelay(4401)).toBe(1_000);
 });
 
-it('closes the socket for good when unregistered', async () => {
+it('closes the socket without reconnecting when unregistered', async () => {
   const { unregister } = registerNotifier();
 
   unregister();

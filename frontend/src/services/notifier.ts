@@ -5,7 +5,7 @@ import { parseJson } from '../parseJson';
 /** Events may have been missed between a `disconnected` message and the next `ready`. */
 export type NotifierMessage = ServerEvent | { type: 'disconnected' };
 
-export type NotifierCredentials = {
+type NotifierCredentials = {
   getAccessToken: () => string | undefined;
   refreshAccessToken: () => Promise<void>;
 };
@@ -19,12 +19,12 @@ export type Notifier = {
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const CONNECT_TIMEOUT_MS = 15_000;
-// The server sends a heartbeat every 25 s. A half-open socket fires no close event, only silence.
+// The server sends a heartbeat every 25 s. A half-open socket fires no close event.
 const HEARTBEAT_TIMEOUT_MS = 35_000;
 const MIN_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 30_000;
 
-/** The jitter spreads out the reconnections of all phones after a server restart. */
+/** The jitter keeps all phones from reconnecting at once after a server restart. */
 function getBackoffMs(failureCount: number): number {
   return Math.min(MIN_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * (0.5 + Math.random() / 2);
 }
@@ -65,7 +65,7 @@ function maintainConnection(
 
   function handleFrame(frame: MessageEvent<string>): void {
     replaceTimer(() => void reconnect(), HEARTBEAT_TIMEOUT_MS);
-    // A newer server may send event types that this version does not know.
+    // A newer server may send event types that this version does not support.
     const event = parseJson(frame.data, zServerEvent);
     if (event?.type === 'ready') {
       failureCount = 0;

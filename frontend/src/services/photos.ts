@@ -13,7 +13,7 @@ import { convertToJpeg, type JpegPhoto } from './jpegConversion';
 export type PickedPhoto = { uri: string; mimeType: string };
 
 /** React Native's FormData reads a file from `uri`; a browser's takes a Blob. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
+type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export type PhotosService = {
   /** Never prompts. */

@@ -21,7 +21,7 @@ export async function endSession(services: Services, interruption: Interruption 
   await Promise.allSettled([services.tokenStorage.clear(), clearAccount(), session?.cache.discard()]);
 }
 
-/** Starts the stored session, if there is one, without asking the server. */
+/** Starts the stored session, if there is one, without a request. */
 export async function restoreSession(services: Services): Promise<void> {
   const [tokens, account] = await Promise.all([
     services.tokenStorage.load().catch(() => null),

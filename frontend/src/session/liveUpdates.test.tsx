@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
+import { StudentListProbe } from '../../dev/testing/StudentListProbe';
 import { buildAttendanceRecord, buildStudent } from '../../dev/testing/builders';
 import { advanceTime, renderWithProviders, setAppState } from '../../dev/testing/render';
-import { StudentListProbe } from '../../dev/testing/StudentListProbe';
 import { listBatchesOptions } from '../api/generated/@tanstack/react-query.gen';
 import { useServerEvent } from './liveUpdates';
 
@@ -31,7 +31,7 @@ it('is live after the ready event', async () => {
   expect(screen.getByText('Live')).toBeOnTheScreen();
 });
 
-it('is not live during a gap', async () => {
+it('is not live after a disconnection', async () => {
   const { services } = await renderWithProviders(<StudentListProbe />);
   await act(async () => services.notifier.emit({ type: 'ready' }));
 
@@ -40,7 +40,7 @@ it('is not live during a gap', async () => {
   expect(screen.getByText('Not live')).toBeOnTheScreen();
 });
 
-it('refetches when the connection is ready after a gap', async () => {
+it('refetches when the connection is ready after a disconnection', async () => {
   const { services } = await renderWithOutdatedRoster();
   await act(async () => services.notifier.emit({ type: 'disconnected' }));
 
@@ -57,7 +57,7 @@ it('refetches the students after a roster event', async () => {
   expect(await screen.findByText('Minji')).toBeOnTheScreen();
 });
 
-it('answers a burst of batch events with one immediate and one trailing refetch', async () => {
+it('throttles 20 batch events to one immediate and one trailing refetch', async () => {
   const { api, services } = await renderWithProviders(<BatchListProbe />);
   const initialRequestCount = api.getRequests('GET /batches').length;
 

@@ -16,7 +16,7 @@ import type { NotifierMessage } from '../services/notifier';
 import { refreshSession } from './refresh';
 import { getAccessToken } from './sessionStore';
 
-export const MIN_INVALIDATION_INTERVAL_MS = 500;
+const MIN_INVALIDATION_INTERVAL_MS = 500;
 
 const STALE_OPERATIONS: Partial<Record<NotifierMessage['type'], OperationName[]>> = {
   batch: BATCH_OPERATIONS,

@@ -7,15 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { Screen, SearchField, SegmentedControl } from '../../components';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { sizes, spacing } from '../../theme';
+import { AttendanceCounts } from './AttendanceCounts';
 import { ClassHeader } from './ClassHeader';
 import { EmptyList } from './EmptyList';
 import { HomeHeader, HomeOfflineBanner } from './HomeHeader';
+import { MessageGuardiansButton } from './MessageGuardiansButton';
+import { StudentCard } from './StudentCard';
 import type { ListRow } from './listRows';
 import type { DayContext } from './markActions';
-import { MessageGuardiansButton } from './MessageGuardiansButton';
 import type { RosterStudent } from './roster';
-import { StatusCounts } from './StatusCounts';
-import { StudentCard } from './StudentCard';
 import { useListView } from './useListView';
 import { useRoster } from './useRoster';
 
@@ -58,7 +58,6 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
           <MessageGuardiansButton date={date} status={criteria.status} studentIds={filteredIds} />
         )
       }
-      testID="home-screen"
     >
       <FlashList
         ref={list}
@@ -74,7 +73,7 @@ export const AttendanceList = memo(function AttendanceList({ context, onOpenStud
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.controls}>
-            <StatusCounts
+            <AttendanceCounts
               date={date}
               students={roster?.[criteria.scope]}
               selectedStatus={criteria.status}

@@ -14,7 +14,6 @@ type Props = Pick<ListView, 'criteria' | 'updateCriteria'> & {
   onRetry: () => void;
 };
 
-/** Says why the list has no cards. */
 export function EmptyList({ roster, error, criteria, updateCriteria, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -25,7 +25,7 @@ export function HomeHeader({ date }: Props): ReactElement {
   );
 }
 
-/** A component of its own, because `dataUpdatedAt` changes with every saved mark. */
+/** A separate component, because `dataUpdatedAt` changes with every saved mark. */
 export function HomeOfflineBanner({ date }: Props): ReactElement {
   const { utcOffset } = useAcademy();
   const isOnline = useIsOnline();

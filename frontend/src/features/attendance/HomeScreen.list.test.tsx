@@ -16,7 +16,7 @@ import { advanceTime } from '../../../dev/testing/render';
 const minji = buildMathStudent('Minji');
 const junho = buildMathStudent('Junho');
 const absentHajun = buildMathStudent('Hajun', { status: 'absent', version: 1 });
-const dropIn = buildMathStudent('Yuna', { classIds: [] });
+const studentWithoutClass = buildMathStudent('Yuna', { classIds: [] });
 
 describe('Home list', () => {
   it('is headed by the academy’s date', async () => {
@@ -51,7 +51,7 @@ describe('Home list', () => {
   });
 
   it('adds the students without a class today under All students', async () => {
-    const { user } = await renderHomeScreen(createAttendanceApi([minji, dropIn]));
+    const { user } = await renderHomeScreen(createAttendanceApi([minji, studentWithoutClass]));
 
     await user.press(screen.getByRole('radio', { name: 'All students' }));
 
@@ -60,7 +60,7 @@ describe('Home list', () => {
 
   it('shows the enrolled classes of a student without a class today', async () => {
     const piano = buildClass({ name: 'Piano' });
-    const api = createAttendanceApi([{ ...dropIn, classIds: [piano.id] }], { classes: [piano] });
+    const api = createAttendanceApi([{ ...studentWithoutClass, classIds: [piano.id] }], { classes: [piano] });
     const { pressButton } = await renderHomeScreen(api);
 
     await pressButton('Show all students');
@@ -68,14 +68,14 @@ describe('Home list', () => {
     expect(screen.getByText('Piano')).toBeOnTheScreen();
   });
 
-  it('tells namesakes apart by a guardian’s last four digits', async () => {
-    const namesake = buildMathStudent('Minji');
-    const api = createAttendanceApi([minji, namesake, junho]);
+  it('distinguishes students with the same name by a guardian’s last four digits', async () => {
+    const secondMinji = buildMathStudent('Minji');
+    const api = createAttendanceApi([minji, secondMinji, junho]);
     api
       .on('GET /students')
       .reply([
         buildStudent({ id: minji.studentId, guardians: [buildGuardian({ phone: '+821055500111' })] }),
-        buildStudent({ id: namesake.studentId, guardians: [buildGuardian({ phone: '+821055500222' })] }),
+        buildStudent({ id: secondMinji.studentId, guardians: [buildGuardian({ phone: '+821055500222' })] }),
         buildStudent({ id: junho.studentId, name: 'Junho' }),
       ]);
 
@@ -170,7 +170,7 @@ describe('Home search', () => {
   });
 
   it('offers all students when the only match has no class today', async () => {
-    const { user, pressButton } = await renderHomeScreen(createAttendanceApi([minji, dropIn]));
+    const { user, pressButton } = await renderHomeScreen(createAttendanceApi([minji, studentWithoutClass]));
     await user.type(screen.getByLabelText('Search by name'), 'yu');
 
     await pressButton('Search all students');
@@ -178,7 +178,7 @@ describe('Home search', () => {
     expect(getCardLabels()).toEqual(['Yuna, Not present']);
   });
 
-  it('says when nothing matches', async () => {
+  it('shows the no-results state when nothing matches', async () => {
     const { user } = await renderHomeScreen(createAttendanceApi([minji]));
 
     await user.type(screen.getByLabelText('Search by name'), 'z');
@@ -198,13 +198,13 @@ describe('Home states', () => {
     expect(screen.getByLabelText('Arrived, –')).toBeOnTheScreen();
   });
 
-  it('says when no students have class today', async () => {
-    await renderHomeScreen(createAttendanceApi([dropIn]));
+  it('shows the empty state when no students have class today', async () => {
+    await renderHomeScreen(createAttendanceApi([studentWithoutClass]));
 
     expect(screen.getByText('No students have class today.')).toBeOnTheScreen();
   });
 
-  it('says when the academy has no students', async () => {
+  it('shows the empty state when the academy has no students', async () => {
     await renderHomeScreen(createAttendanceApi([]));
 
     expect(screen.getByText('No students yet')).toBeOnTheScreen();

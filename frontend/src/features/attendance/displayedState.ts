@@ -3,12 +3,12 @@ import { useCallback, useMemo } from 'react';
 
 import type { AttendanceStatus, DayAttendanceResponse } from '../../api/generated/types.gen';
 import { getDayQueryOptions, type StudentState } from './dayQuery';
-import { getPendingChange, usePendingChanges, type PendingChanges } from './pendingChanges';
+import { getPendingChange, usePendingChangeStore, type PendingChanges } from './pendingChanges';
 
 /** By student id: the status of the pending change if there is one, otherwise the saved status. */
 export type DisplayedStatuses = Map<string, AttendanceStatus>;
 
-export type DisplayedState = Pick<StudentState, 'status' | 'changedAt' | 'changedByName'>;
+type DisplayedState = Pick<StudentState, 'status' | 'changedAt' | 'changedByName'>;
 
 const UNMARKED_STATE: DisplayedState = { status: 'notPresent', changedAt: null, changedByName: null };
 const NO_CHANGES: PendingChanges = {};
@@ -25,14 +25,14 @@ function combineStatuses(day: DayAttendanceResponse | undefined, changes: Pendin
 export function getDisplayedStatuses(queryClient: QueryClient, date: string): DisplayedStatuses {
   return combineStatuses(
     queryClient.getQueryData(getDayQueryOptions(date).queryKey),
-    usePendingChanges.getState(),
+    usePendingChangeStore.getState(),
   );
 }
 
 /** Re-renders on every status change while `isSubscribed`, and never fetches. */
 export function useDisplayedStatuses(date: string, isSubscribed = true): DisplayedStatuses {
   const { data } = useQuery({ ...getDayQueryOptions(date), enabled: false, subscribed: isSubscribed });
-  const changes = usePendingChanges((state) => (isSubscribed ? state : NO_CHANGES));
+  const changes = usePendingChangeStore((state) => (isSubscribed ? state : NO_CHANGES));
   return useMemo(() => combineStatuses(data, changes), [data, changes]);
 }
 
@@ -43,7 +43,7 @@ export function useDisplayedState(date: string, studentId: string): DisplayedSta
     [studentId],
   );
   const { data = UNMARKED_STATE } = useQuery({ ...getDayQueryOptions(date), enabled: false, select });
-  const change = usePendingChanges((changes) => getPendingChange(changes, date, studentId));
+  const change = usePendingChangeStore((changes) => getPendingChange(changes, date, studentId));
   return useMemo(
     () => (change ? { status: change.status, changedAt: change.changedAt, changedByName: null } : data),
     [change, data],

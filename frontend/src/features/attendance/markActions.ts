@@ -10,7 +10,7 @@ import { confirmAction, showToast, type ToastOptions } from '../../components';
 import { i18n } from '../../i18n';
 import { applySavedStates, getDayQueryOptions } from './dayQuery';
 import { getDisplayedStatuses } from './displayedState';
-import { enqueueChange, usePendingChanges } from './pendingChanges';
+import { enqueueChange, usePendingChangeStore } from './pendingChanges';
 import { summarizeSection, type RosterSection, type RosterStudent } from './roster';
 import { isTransitionAllowed } from './statusRules';
 
@@ -18,14 +18,14 @@ import { isTransitionAllowed } from './statusRules';
 export type DayContext = { queryClient: QueryClient; date: string };
 
 type GroupStatus = 'arrived' | 'left' | 'notPresent';
-type DisplayedStatus = { studentId: string; previousStatus: AttendanceStatus };
+type StudentMove = { studentId: string; previousStatus: AttendanceStatus };
 
 /** Returns the students who can move to `status` from the status that their card displays. */
 function findMovableStudents(
   { queryClient, date }: DayContext,
   studentIds: string[],
   status: AttendanceStatus,
-): DisplayedStatus[] {
+): StudentMove[] {
   const statuses = getDisplayedStatuses(queryClient, date);
   return studentIds.flatMap((studentId) => {
     const previousStatus = statuses.get(studentId);
@@ -80,7 +80,7 @@ export async function markStudent(
   } catch (error) {
     resyncAfterFailure(context, error);
     // A retry would overwrite the later change that is still pending.
-    const isSuperseded = usePendingChanges.getState()[studentId] !== undefined;
+    const isSuperseded = usePendingChangeStore.getState()[studentId] !== undefined;
     const retry = isSuperseded ? undefined : () => void markStudent(context, student, status);
     showErrorToast(error, retry, i18n.t('attendance.saveFailed', { name }));
   }
@@ -93,11 +93,7 @@ function formatGroupResult(status: GroupStatus, markedCount: number, skippedCoun
   return markedCount === 0 ? skipped : i18n.t('attendance.markedGroup.withSkipped', { marked, skipped });
 }
 
-async function markGroup(
-  context: DayContext,
-  students: DisplayedStatus[],
-  status: GroupStatus,
-): Promise<void> {
+async function markGroup(context: DayContext, students: StudentMove[], status: GroupStatus): Promise<void> {
   const { queryClient, date } = context;
   if (students.length === 0 || !ensureOnline()) return;
   const studentIds = students.map(({ studentId }) => studentId);

@@ -13,9 +13,9 @@ type PendingChange = {
 /** Each student's latest unsaved change, by student id. Removing an entry rolls its card back. */
 export type PendingChanges = Partial<Record<string, PendingChange>>;
 
-export const usePendingChanges = create<PendingChanges>(() => ({}));
+export const usePendingChangeStore = create<PendingChanges>(() => ({}));
 
-onAccountReset(() => usePendingChanges.setState({}, true));
+onAccountReset(() => usePendingChangeStore.setState({}, true));
 
 export function getPendingChange(
   changes: PendingChanges,
@@ -34,15 +34,15 @@ export async function enqueueChange<Result>(
   { date, studentIds, status }: { date: string; studentIds: string[]; status: AttendanceStatus },
   sendRequest: () => Promise<Result>,
 ): Promise<Result> {
-  const earlierRequests = studentIds.map((studentId) => usePendingChanges.getState()[studentId]?.request);
+  const earlierRequests = studentIds.map((studentId) => usePendingChangeStore.getState()[studentId]?.request);
   const request = Promise.allSettled(earlierRequests).then(sendRequest);
   const change = { date, status, changedAt: new Date().toISOString(), request };
-  usePendingChanges.setState(Object.fromEntries(studentIds.map((studentId) => [studentId, change])));
+  usePendingChangeStore.setState(Object.fromEntries(studentIds.map((studentId) => [studentId, change])));
 
   try {
     return await request;
   } finally {
-    usePendingChanges.setState(
+    usePendingChangeStore.setState(
       (changes) => Object.fromEntries(Object.entries(changes).filter(([, other]) => other !== change)),
       true,
     );

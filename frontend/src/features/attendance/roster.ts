@@ -3,12 +3,13 @@ import type {
   DayAttendanceResponse,
   StudentResponse,
 } from '../../api/generated/types.gen';
-import { appendLastDigits } from '../recipients/formatRecipientLabel';
+import { findDuplicates } from '../../rules/findDuplicates';
+import { appendLastDigits } from '../../rules/phone';
 import type { DisplayedStatuses } from './displayedState';
 import { isPresent } from './statusRules';
 
 /** A day without its statuses, so that marking a student does not change it. */
-export type DayStructure = Pick<DayAttendanceResponse, 'classes' | 'sessions'> & {
+type DayStructure = Pick<DayAttendanceResponse, 'classes' | 'sessions'> & {
   students: Pick<DayAttendanceResponse['students'][number], 'studentId' | 'name' | 'classIds'>[];
 };
 
@@ -35,24 +36,15 @@ export function selectDayStructure({ classes, sessions, students }: DayAttendanc
   };
 }
 
-export function findSharedNames(students: { name: string }[]): Set<string> {
-  const seenNames = new Set<string>();
-  const sharedNames = new Set<string>();
-  for (const { name } of students) {
-    (seenNames.has(name) ? sharedNames : seenNames).add(name);
-  }
-  return sharedNames;
-}
-
 export function buildRoster(day: DayStructure, studentsWithGuardians: StudentResponse[]): Roster {
-  const sharedNames = findSharedNames(day.students);
+  const duplicateNames = findDuplicates(day.students.map(({ name }) => name));
   const phonesById = new Map(studentsWithGuardians.map(({ id, guardians }) => [id, guardians[0]?.phone]));
   const daySessions = [...day.sessions].sort((first, second) =>
     first.startTime.localeCompare(second.startTime),
   );
 
   const all = day.students.map(({ studentId, name, classIds }): RosterStudent => {
-    const phone = sharedNames.has(name) ? phonesById.get(studentId) : undefined;
+    const phone = duplicateNames.has(name) ? phonesById.get(studentId) : undefined;
     const sessions = daySessions.filter((session) => classIds.includes(session.classId));
     const classNames =
       sessions.length > 0
@@ -74,7 +66,7 @@ export function buildRoster(day: DayStructure, studentsWithGuardians: StudentRes
   return { all, today, sections };
 }
 
-export type SectionSummary = {
+type SectionSummary = {
   presentCount: number;
   unmarkedIds: string[];
   /** The present students who have no later class. */

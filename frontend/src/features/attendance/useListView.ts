@@ -6,7 +6,7 @@ import { useDisplayedStatuses } from './displayedState';
 import { buildFlatRows, buildSectionRows, type ListRow } from './listRows';
 import type { Roster, RosterStudent } from './roster';
 
-export type ListCriteria = { scope: AttendanceScope; status: AttendanceStatus | null; query: string };
+type ListCriteria = { scope: AttendanceScope; status: AttendanceStatus | null; query: string };
 
 export type ListView = {
   criteria: ListCriteria;
@@ -21,7 +21,7 @@ const NO_STUDENTS: RosterStudent[] = [];
 
 /**
  * Applies the scope, status filter and search. While a filter is on, a card whose status changes keeps its
- * position and a new match is appended, so no card moves under the user's finger.
+ * position and a new match is appended, so no card moves during a tap.
  */
 export function useListView(date: string, roster: Roster | undefined): ListView {
   const [criteria, setCriteria] = useState<ListCriteria>({ scope: 'today', status: null, query: '' });

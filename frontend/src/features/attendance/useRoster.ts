@@ -2,8 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listStudentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { findDuplicates } from '../../rules/findDuplicates';
 import { getDayQueryOptions } from './dayQuery';
-import { buildRoster, findSharedNames, selectDayStructure, type Roster } from './roster';
+import { buildRoster, selectDayStructure, type Roster } from './roster';
 
 type RosterResult = { roster: Roster | undefined; error: Error | null; refetch: () => Promise<void> };
 
@@ -13,8 +14,11 @@ export function useRoster(date: string): RosterResult {
   const dayOptions = getDayQueryOptions(date);
   const { data: day, error } = useQuery({ ...dayOptions, select: selectDayStructure });
 
-  const hasSharedNames = useMemo(() => findSharedNames(day?.students ?? []).size > 0, [day]);
-  const { data: students } = useQuery({ ...listStudentsOptions(), enabled: hasSharedNames });
+  const hasDuplicateNames = useMemo(
+    () => findDuplicates(day?.students.map(({ name }) => name) ?? []).size > 0,
+    [day],
+  );
+  const { data: students } = useQuery({ ...listStudentsOptions(), enabled: hasDuplicateNames });
 
   const roster = useMemo(() => day && buildRoster(day, students ?? []), [day, students]);
   return {

@@ -1,6 +1,6 @@
 import type { RecipientResponse, StudentResponse } from '../../api/generated/types.gen';
 import { convertHistoryRowsToRecipients, convertStudentsToRecipients } from '../recipients/conversions';
-import { mergeRecipients, type DraftRecipient } from '../recipients/mergeRecipients';
+import { listRecipientKeys, mergeRecipients, type DraftRecipient } from '../recipients/mergeRecipients';
 import { isOutcomeUncertain } from './batchRules';
 
 export type ResendPlan = {
@@ -13,11 +13,6 @@ export type ResendPlan = {
   /** Rows none of whose guardians is on the roster any more. */
   unlisted: RecipientResponse[];
 };
-
-/** Identifies a guardian by id, which outlasts a correction of the number. */
-function listRecipientKeys({ source, guardianIds, phone }: DraftRecipient): string[] {
-  return source === 'guardian' ? guardianIds : [phone];
-}
 
 function createRecipientMatcher(rows: readonly RecipientResponse[]): (entry: DraftRecipient) => boolean {
   const keys = new Set(rows.flatMap(listRecipientKeys));

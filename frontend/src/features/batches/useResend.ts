@@ -55,7 +55,7 @@ async function fetchResendPlan(batch: BatchResponse, utcOffset: string): Promise
   return createResendPlan(failedRows.data, roster.data, laterRows);
 }
 
-/** Opens Compose with a batch's message and failed recipients, after a warning where one is due. */
+/** Opens Compose with a batch's message and failed recipients, after a warning if the plan requires one. */
 export function useResend(): Resend {
   const { t } = useTranslation();
   const navigation = useNavigation();

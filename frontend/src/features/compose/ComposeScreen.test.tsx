@@ -136,7 +136,7 @@ describe('Send now', () => {
     { draft: { body: '[Student]' }, recipients: [MANUAL_RECIPIENT], expected: /would get an empty text/ },
     { draft: { body: 'a'.repeat(2001) }, expected: /over 2,000 bytes/ },
     { draft: { body: 'a'.repeat(91), title: '가'.repeat(21) }, expected: /title is over 40 bytes/ },
-  ])('says what to fix: $expected', async ({ expected, ...options }) => {
+  ])('shows the validation error $expected', async ({ expected, ...options }) => {
     const { pressButton } = await renderCompose(options);
 
     await pressButton('Send now');

@@ -20,13 +20,13 @@ import {
 import { useAcademy } from '../../session/account';
 import { RecipientBar } from '../recipients/RecipientBar';
 import { useRecipientStore } from '../recipients/recipientStore';
+import { ScheduleForm } from './ScheduleForm';
 import { findDraftProblem } from './draftRules';
 import { discardDraft, hasMessageContent, useDraftStore } from './draftStore';
 import type { BodyInputHandle } from './editor/BodyInput';
 import { EditorToolbar } from './editor/EditorToolbar';
 import { MessageEditor } from './editor/MessageEditor';
 import { NoticeChips } from './notices/NoticeChips';
-import { ScheduleForm } from './ScheduleForm';
 
 function ClearButton(): ReactElement | null {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export function ComposeScreen(): ReactElement {
   const scheduleSheet = useModal();
   const bodyInputRef = useRef<BodyInputHandle>(null);
 
-  /** Runs `action` if the draft can be sent, and otherwise says what to fix. */
+  /** Runs `action` if the draft can be sent, and otherwise shows the validation error. */
   function continueIfSendable(action: () => void): void {
     if (!ensureOnline()) return;
     Keyboard.dismiss();

@@ -170,7 +170,7 @@ describe('a refused draft', () => {
     expect(screen.getByText(/in a student’s name/)).toBeOnTheScreen();
   });
 
-  it('goes on without a guardian who was removed after the review', async () => {
+  it('is previewed without a guardian who was removed after the review', async () => {
     const { api, pressButton } = await renderReview({ recipients: [MINJI, JUNHO] });
     const details = { guardianIds: MINJI.guardianIds };
     api.on('POST /batches/preview').replyWithError(404, 'guardianNotFound', details);
@@ -195,7 +195,7 @@ describe('a refused draft', () => {
     expect(api.getRequests('POST /batches/preview').at(-1)?.body.imageKeys).toEqual(['img_3', 'img_2']);
   });
 
-  it('asks for another time when the chosen one has come too close', async () => {
+  it('asks for another time when the lead time is below the minimum', async () => {
     const api = createFakeApi();
     api.on('POST /batches/preview').replyWithError(422, 'leadTimeBelowMinimum');
 

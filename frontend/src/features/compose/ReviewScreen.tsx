@@ -19,20 +19,20 @@ import {
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAcademy } from '../../session/account';
 import { useRecipientStore } from '../recipients/recipientStore';
+import { ScheduleForm } from './ScheduleForm';
 import { findDraftProblem } from './draftRules';
 import { useDraftStore } from './draftStore';
-import type { NoticeConflict } from './notices/noticeConflicts';
+import { excludeAcceptedConflicts, type NoticeConflict } from './notices/noticeConflicts';
 import { ConfirmButton } from './review/ConfirmButton';
 import { DuplicatesCard } from './review/DuplicatesCard';
 import { NoticeConflictActions, NoticeConflictList } from './review/NoticeConflicts';
 import { PreviewCard } from './review/PreviewCard';
-import { PreviewRefusal } from './review/PreviewRefusal';
+import { PreviewError } from './review/PreviewError';
 import { ReviewSkeleton } from './review/ReviewSkeleton';
 import { SendTimeCard } from './review/SendTimeCard';
 import { useResultNavigation } from './review/useResultNavigation';
 import { useReviewedBatch } from './review/useReviewedBatch';
 import { useSendBatch } from './review/useSendBatch';
-import { ScheduleForm } from './ScheduleForm';
 
 export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): ReactElement {
   const { requestedAt } = route.params;
@@ -42,7 +42,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
   const draft = useDraftStore();
   const recipients = useRecipientStore((state) => state.recipients);
   const scheduleSheet = useModal();
-  const [isIncludingDuplicates, setIncludingDuplicates] = useState(false);
+  const [isIncludingDuplicates, setIsIncludingDuplicates] = useState(false);
   const [acceptedConflicts, setAcceptedConflicts] = useState<NoticeConflict[]>([]);
 
   const problem = findDraftProblem(draft, recipients, academy);
@@ -51,19 +51,19 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
 
   const reviewed = problem || isUploading || review.isError ? undefined : review.data;
   const selection = isIncludingDuplicates ? reviewed?.withDuplicates : reviewed?.withoutDuplicates;
-  const conflicts = (reviewed?.noticeConflicts ?? []).filter(
-    ({ studentId, status }) =>
-      !acceptedConflicts.some((accepted) => accepted.studentId === studentId && accepted.status === status),
-  );
+  const conflicts = excludeAcceptedConflicts(reviewed?.noticeConflicts ?? [], acceptedConflicts);
 
-  // The preview runs the same validation as a send, so repeating it explains a refused send.
+  // The preview runs the same validation as a send, so refetching it displays the error of a rejected send.
   const {
     send,
     isSending,
     sentBatch,
     isOutdated,
     error: sendError,
-  } = useSendBatch(conflicts.length > 0 ? undefined : selection, { verifyReview, onRefused: review.refetch });
+  } = useSendBatch(conflicts.length > 0 ? undefined : selection, {
+    verifyReview,
+    onValidationError: review.refetch,
+  });
   useResultNavigation({ isSending, sentBatch, errors: [sendError, review.error] });
 
   function changeTime(newRequestedAt: string | null): void {
@@ -80,9 +80,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
     }
     if (review.isPaused && !reviewed) return <ErrorState isOffline onRetry={ensureOnline} />;
     if (review.error && !review.isFetching) {
-      return (
-        <PreviewRefusal error={review.error} onRetry={review.refetch} onChangeTime={scheduleSheet.open} />
-      );
+      return <PreviewError error={review.error} onRetry={review.refetch} onChangeTime={scheduleSheet.open} />;
     }
     if (!reviewed) return <ReviewSkeleton isUploading={isUploading} />;
     if (conflicts.length > 0) return <NoticeConflictList conflicts={conflicts} />;
@@ -100,7 +98,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
           preview={reviewed.withDuplicates.preview}
           isIncluded={isIncludingDuplicates}
           disabled={isSending}
-          onChange={setIncludingDuplicates}
+          onChange={setIsIncludingDuplicates}
         />
         <PreviewCard preview={preview} />
         <RowGroup>

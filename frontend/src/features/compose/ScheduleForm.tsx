@@ -1,21 +1,18 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import { Button, Chip, Notice, Text } from '../../components';
-import { toAcademyDate } from '../../i18n/dates';
+import { combineDateAndTime, toAcademyDate } from '../../i18n/dates';
 import { useServices } from '../../services';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
+import { findLeadTimeProblem, hasSendingRestriction, MAX_LEAD_DAYS } from './sendTimeRules';
 
-const MIN_LEAD_MINUTES = 5;
-const MAX_LEAD_DAYS = 90;
 const TOMORROW_PRESET_TIMES = ['09:00', '14:00'];
 
 type Props = {
@@ -39,11 +36,9 @@ export function ScheduleForm({ initialRequestedAt, onSubmit, onSendNow }: Props)
     { label: t('compose.scheduleSheet.inOneHour'), time: inOneHour },
     ...TOMORROW_PRESET_TIMES.map((clockTime) => ({
       label: t('compose.scheduleSheet.tomorrowAt', { time: clockTime }),
-      time: new Date(`${tomorrow}T${clockTime}:00${academy.utcOffset}`),
+      time: combineDateAndTime(tomorrow, clockTime, academy.utcOffset),
     })),
   ];
-  const isAlwaysOpen =
-    academy.weekendSending && academy.sendWindowStart === '00:00' && academy.sendWindowEnd === '23:59';
 
   function changeTime(newTime: Date): void {
     setTime(startOfMinute(newTime));
@@ -51,13 +46,8 @@ export function ScheduleForm({ initialRequestedAt, onSubmit, onSendNow }: Props)
   }
 
   function submitTime(): void {
-    const now = new Date();
-    const { error } = z
-      .date()
-      .min(addMinutes(now, MIN_LEAD_MINUTES), t('compose.scheduleSheet.tooSoon'))
-      .max(addDays(now, MAX_LEAD_DAYS), t('compose.scheduleSheet.tooFar'))
-      .safeParse(time);
-    if (error) setErrorMessage(error.issues[0]?.message);
+    const problem = findLeadTimeProblem(time, new Date());
+    if (problem) setErrorMessage(t(`compose.scheduleSheet.${problem}`));
     else onSubmit(time.toISOString());
   }
 
@@ -82,7 +72,7 @@ export function ScheduleForm({ initialRequestedAt, onSubmit, onSendNow }: Props)
         onChange={changeTime}
       />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      {!isAlwaysOpen && (
+      {hasSendingRestriction(academy) && (
         <Text variant="caption" color={colors.textTertiary}>
           {t(`compose.scheduleSheet.${academy.weekendSending ? 'window' : 'weekdayWindow'}`, {
             start: academy.sendWindowStart,

@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { isEqual } from 'date-fns/isEqual';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/connection';
 import { getBatchOptions } from '../../api/generated/@tanstack/react-query.gen';
-import type { BatchResponse } from '../../api/generated/types.gen';
 import { Button, ErrorState, Notice, OfflineBanner, Screen, SkeletonList } from '../../components';
 import { toAcademyDate, useDateFormatter } from '../../i18n/dates';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -16,16 +14,9 @@ import { spacing } from '../../theme';
 import { discardDraft, hasMessageContent, useDraftStore } from './draftStore';
 import { DeliveryProgress } from './result/DeliveryProgress';
 import { ResultHeadline } from './result/ResultHeadline';
+import { hasTimeMoved, isFinished } from './result/resultRules';
 
 const POLL_INTERVAL_MS = 5000;
-
-function isFinished(batch: BatchResponse | undefined): boolean {
-  return batch?.state === 'done' || batch?.state === 'cancelled';
-}
-
-function hasTimeMoved(batch: BatchResponse, reviewedScheduledAt: string | null): boolean {
-  return reviewedScheduledAt ? !isEqual(batch.scheduledAt, reviewedScheduledAt) : batch.requestedAt !== null;
-}
 
 export function SendResultScreen({ route, navigation }: RootScreenProps<'SendResult'>): ReactElement {
   const { batchId, reviewedScheduledAt, isEarlierSubmission = false } = route.params;

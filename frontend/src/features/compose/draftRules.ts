@@ -11,7 +11,7 @@ import type { Draft } from './draftStore';
 
 type DraftContent = Pick<Draft, 'body' | 'title' | 'images'>;
 
-export type DraftProblem =
+type DraftProblem =
   | 'noRecipients'
   | 'tooManyRecipients'
   | 'emptyBody'

@@ -10,13 +10,13 @@ import { QueryFallback } from '../batches/QueryStates';
 import { RecipientRow } from '../batches/RecipientRow';
 import { RecipientSheet, useRecipientSheet } from '../batches/RecipientSheet';
 import { ResendSheet } from '../batches/ResendSheet';
-import { useResend } from '../batches/useResend';
 import { useQueryRefresh } from '../batches/useQueryRefresh';
+import { useResend } from '../batches/useResend';
 import { BatchGroupHeader } from './BatchGroupHeader';
 import { buildDayListItems, countByFilter, type DayFilter, type DayListItem } from './historyRules';
 import { useDayRecipients } from './useDayRecipients';
 
-/** Stands for the rows that the counts include but the list does not have yet. */
+/** The loading, error or offline state of the rows that the counts include but the list lacks. */
 function RemainingRows({ pagesQuery }: { pagesQuery: UseInfiniteQueryResult }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

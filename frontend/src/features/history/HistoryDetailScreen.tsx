@@ -8,8 +8,8 @@ import { useDateFormatter } from '../../i18n/dates';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAcademy } from '../../session/account';
 import { spacing } from '../../theme';
-import { getMonth } from '../batches/batchRules';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
+import { getMonth } from '../batches/batchRules';
 import { useMonthBatches } from '../batches/useMonthBatches';
 import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { DayRecipientList } from './DayRecipientList';
@@ -50,7 +50,6 @@ export function HistoryDetailScreen({ route }: RootScreenProps<'HistoryDetail'>)
       banner={<QueryOfflineBanner query={monthQuery} />}
       header={<BackHeader title={formatLongDate(date)} />}
       isScrollable={!monthQuery.data}
-      testID="history-detail-screen"
     >
       {batches.length > 0 && (
         <View style={styles.filters}>

@@ -17,7 +17,7 @@ import { useRecipientStore } from '../recipients/recipientStore';
 const minji = buildStudent({ name: 'Minji', guardians: [buildGuardian({ phone: '+821055500111' })] });
 const hajun = buildStudent({ name: 'Hajun', guardians: [buildGuardian({ phone: '+821055500122' })] });
 
-function describeRow(student: StudentResponse, failReason: FailReason | null): Partial<RecipientResponse> {
+function buildRow(student: StudentResponse, failReason: FailReason | null): Partial<RecipientResponse> {
   return {
     phone: student.guardians[0]!.phone,
     guardianIds: student.guardians.map(({ id }) => id),
@@ -42,7 +42,7 @@ function getDraftPhones() {
 }
 
 it('opens Compose with the same message and only the failed recipients', async () => {
-  const { user } = await renderBatch([describeRow(minji, 'unreachable'), describeRow(hajun, null)]);
+  const { user } = await renderBatch([buildRow(minji, 'unreachable'), buildRow(hajun, null)]);
 
   await pressButton(user, 'Resend 1');
 
@@ -51,7 +51,7 @@ it('opens Compose with the same message and only the failed recipients', async (
 });
 
 it('resends to the corrected number of a guardian', async () => {
-  const { user } = await renderBatch([{ ...describeRow(minji, 'invalidNumber'), phone: '+821055500177' }]);
+  const { user } = await renderBatch([{ ...buildRow(minji, 'invalidNumber'), phone: '+821055500177' }]);
 
   await pressButton(user, 'Resend 1');
 
@@ -61,7 +61,7 @@ it('resends to the corrected number of a guardian', async () => {
 it.each(['outcomeUnknown', 'noDeliveryReport'] as const)(
   'warns before it drafts a resend of a text that failed as %s',
   async (failReason) => {
-    const { user } = await renderBatch([describeRow(minji, failReason)]);
+    const { user } = await renderBatch([buildRow(minji, failReason)]);
 
     await pressButton(user, 'Resend 1');
 
@@ -75,7 +75,7 @@ it.each([
   ['Resend all 2 anyway', ['+821055500122', '+821055500111']],
   ['Close', []],
 ])('applies the choice "%s" after the warning', async (choice, expectedPhones) => {
-  const { user } = await renderBatch([describeRow(minji, 'outcomeUnknown'), describeRow(hajun, 'blocked')]);
+  const { user } = await renderBatch([buildRow(minji, 'outcomeUnknown'), buildRow(hajun, 'blocked')]);
   await pressButton(user, 'Resend 2');
 
   await user.press(screen.getByText(choice));
@@ -85,7 +85,7 @@ it.each([
 });
 
 it('names a guardian who is no longer on the roster', async () => {
-  const { user } = await renderBatch([describeRow(buildStudent({ name: 'Yuna' }), 'guardianInactive')]);
+  const { user } = await renderBatch([buildRow(buildStudent({ name: 'Yuna' }), 'guardianInactive')]);
 
   await pressButton(user, 'Resend 1');
 
@@ -93,7 +93,7 @@ it('names a guardian who is no longer on the roster', async () => {
 });
 
 it('does not resend a text that a late report has confirmed', async () => {
-  const { user, rows } = await renderBatch([describeRow(minji, 'noDeliveryReport')]);
+  const { user, rows } = await renderBatch([buildRow(minji, 'noDeliveryReport')]);
   Object.assign(rows[0]!, { status: 'sent', failReason: null });
 
   await pressButton(user, 'Resend 1');
@@ -103,10 +103,10 @@ it('does not resend a text that a late report has confirmed', async () => {
 
 describe('after a later batch', () => {
   async function resendAfter(laterBatch: Partial<BatchResponse>, laterRow: Partial<RecipientResponse> = {}) {
-    const { user, addBatch } = await renderBatch([describeRow(minji, 'unreachable')]);
+    const { user, addBatch } = await renderBatch([buildRow(minji, 'unreachable')]);
     const time = '2027-01-12T09:00:00+09:00';
     addBatch({ body: 'Hello [Student]', createdAt: time, scheduledAt: time, ...laterBatch }, [
-      { ...describeRow(minji, null), ...laterRow },
+      { ...buildRow(minji, null), ...laterRow },
     ]);
     await pressButton(user, 'Resend 1');
   }
@@ -136,7 +136,7 @@ describe('after a later batch', () => {
 });
 
 it('does not resend from cached rows offline', async () => {
-  const { user, services } = await renderBatch([describeRow(minji, 'unreachable')]);
+  const { user, services } = await renderBatch([buildRow(minji, 'unreachable')]);
   await setConnected(services, false);
 
   await pressButton(user, 'Resend 1');
@@ -146,7 +146,7 @@ it('does not resend from cached rows offline', async () => {
 });
 
 it('opens Compose with the message alone for "Use again"', async () => {
-  const { user } = await renderBatch([describeRow(minji, null)]);
+  const { user } = await renderBatch([buildRow(minji, null)]);
 
   await pressButton(user, 'Use again');
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import type { DraftRecipient } from './mergeRecipients';
 import { OverLimitNotice } from './OverLimitNotice';
+import type { DraftRecipient } from './mergeRecipients';
 import { buildPickerChange, type PickerSource } from './pickerChange';
 import { useRecipientStore } from './recipientStore';
 
@@ -17,10 +17,10 @@ export function PickerFooter({ source, selectedEntries }: Props): ReactElement {
   const currentEntries = useRecipientStore((state) => state.entries);
   const replaceRecipients = useRecipientStore((state) => state.replaceRecipients);
   const change = buildPickerChange(currentEntries, source, selectedEntries);
-  const needsSelection = selectedEntries.length === 0 && !change.hasRemovals;
+  const isSelectionRequired = selectedEntries.length === 0 && !change.hasRemovals;
 
   function getLabel(): string {
-    if (needsSelection) return t(`recipients.${source}Picker.prompt`);
+    if (isSelectionRequired) return t(`recipients.${source}Picker.prompt`);
     if (change.hasRemovals) return t('recipients.update');
     if (change.addedCount === 0) return t('common.done');
     return t(`recipients.${source}Picker.add`, { count: change.addedCount });
@@ -36,7 +36,7 @@ export function PickerFooter({ source, selectedEntries }: Props): ReactElement {
       <OverLimitNotice excessCount={change.excessCount} />
       <Button
         label={getLabel()}
-        disabled={needsSelection || change.excessCount > 0}
+        disabled={isSelectionRequired || change.excessCount > 0}
         onPress={applySelection}
       />
     </>

@@ -13,8 +13,3 @@ export function formatRecipientLabel({ phone, name, studentNames }: LabelFields,
     guardian: name || t('recipients.unnamedGuardian'),
   });
 }
-
-/** Distinguishes people with the same name: "Mom" becomes "Mom (6789)". */
-export function appendLastDigits(label: string, phone: string): string {
-  return `${label} (${phone.slice(-4)})`;
-}

@@ -44,3 +44,8 @@ export function countExcessRecipients(entries: readonly DraftRecipient[]): numbe
 export function countPhones(entries: readonly DraftRecipient[]): number {
   return new Set(entries.map(({ phone }) => phone)).size;
 }
+
+/** Identifies a guardian by id, which stays the same when the number is corrected, and others by number. */
+export function listRecipientKeys({ source, guardianIds, phone }: DraftRecipient): string[] {
+  return source === 'guardian' ? guardianIds : [phone];
+}

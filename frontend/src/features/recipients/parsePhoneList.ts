@@ -1,6 +1,6 @@
 import { normalizePhone, stripPhoneFormatting } from '../../rules/phone';
 
-export type PhoneList = {
+type PhoneList = {
   /** E.164, in input order. */
   phones: string[];
   /** The entries that are not mobile numbers, as typed. */

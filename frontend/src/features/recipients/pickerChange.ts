@@ -1,8 +1,13 @@
-import { countExcessRecipients, countPhones, type DraftRecipient } from './mergeRecipients';
+import {
+  countExcessRecipients,
+  countPhones,
+  listRecipientKeys,
+  type DraftRecipient,
+} from './mergeRecipients';
 
 export type PickerSource = 'guardian' | 'contact';
 
-export type PickerChange = {
+type PickerChange = {
   /** The draft's entries after the change. */
   entries: DraftRecipient[];
   /** Counts numbers, so the shared guardian of two siblings counts once. */
@@ -11,20 +16,18 @@ export type PickerChange = {
   excessCount: number;
 };
 
-function listKeys({ source, guardianIds, phone }: DraftRecipient): string[] {
-  return source === 'guardian' ? guardianIds : [phone];
-}
-
 /** Describes the result of replacing the draft's entries of `source` with `selectedEntries`. */
 export function buildPickerChange(
   currentEntries: readonly DraftRecipient[],
   source: PickerSource,
   selectedEntries: readonly DraftRecipient[],
 ): PickerChange {
-  const currentKeys = new Set(currentEntries.filter((entry) => entry.source === source).flatMap(listKeys));
-  const selectedKeys = new Set(selectedEntries.flatMap(listKeys));
+  const currentKeys = new Set(
+    currentEntries.filter((entry) => entry.source === source).flatMap(listRecipientKeys),
+  );
+  const selectedKeys = new Set(selectedEntries.flatMap(listRecipientKeys));
   const addedEntries = selectedEntries.filter(
-    (entry) => !listKeys(entry).some((key) => currentKeys.has(key)),
+    (entry) => !listRecipientKeys(entry).some((key) => currentKeys.has(key)),
   );
   const otherEntries = currentEntries.filter((entry) => entry.source !== source);
   // Guardians come first, so that the review opens on a text with the student's name filled in.

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findDuplicates } from './findDuplicates';
-import { appendLastDigits, formatRecipientLabel } from './formatRecipientLabel';
+import { findDuplicates } from '../../rules/findDuplicates';
+import { appendLastDigits } from '../../rules/phone';
+import { formatRecipientLabel } from './formatRecipientLabel';
 import type { DraftRecipient } from './mergeRecipients';
 import { useRecipientStore } from './recipientStore';
 

@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RecipientResponse } from '../../api/generated/types.gen';
 import {
   BackHeader,
   listContentStyle,
@@ -14,29 +12,18 @@ import {
   SectionHeader,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
-import { createNameMatcher } from '../../rules/nameSearch';
-import { formatPhone } from '../../rules/phone';
 import { spacing } from '../../theme';
 import { BatchStatePill } from '../batches/BatchSummary';
 import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { RecipientRow } from '../batches/RecipientRow';
 import { RecipientSheet, useRecipientSheet } from '../batches/RecipientSheet';
 import { useQueryRefresh } from '../batches/useQueryRefresh';
-import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
 import { BatchActions } from './BatchActions';
 import { BatchOverview } from './BatchOverview';
+import { searchRecipients } from './searchRecipients';
 import { useBatchDetail } from './useBatchDetail';
 
 const MIN_SEARCHABLE_RECIPIENT_COUNT = 10;
-
-function searchRecipients(recipients: RecipientResponse[], query: string, t: TFunction): RecipientResponse[] {
-  const isMatch = createNameMatcher(query.replaceAll('-', ''));
-  return recipients.filter((recipient) =>
-    [formatRecipientLabel(recipient, t), formatPhone(recipient.phone)].some((text) =>
-      isMatch(text.replaceAll('-', '')),
-    ),
-  );
-}
 
 export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +49,6 @@ export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>): Re
       }
       footer={batch && <BatchActions batch={batch} />}
       isScrollable={!batch}
-      testID="batch-detail-screen"
     >
       {batch ? (
         <FlashList

@@ -92,7 +92,7 @@ it('does not refetch for a batch event while another tab is focused', async () =
   expect(api.getRequests('GET /batches')).toHaveLength(requestCount);
 });
 
-it('catches up on batch events when the tab regains the focus', async () => {
+it('refetches after a batch event when the tab regains the focus', async () => {
   const { api, addScheduledBatch } = createBatchApi();
   const { user, services } = await renderApp({ api, route });
   await pressButton(user, /^Home/);

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from 
 
 import { getBatchOptions, listBatchRecipientsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import type { BatchResponse, RecipientResponse } from '../../api/generated/types.gen';
-import { getOperationName } from '../../api/queryClient';
+import { createOperationFilter } from '../../api/queryClient';
 import { sortFailuresFirst } from '../batches/batchRules';
 
 type BatchDetailQueries = {
@@ -12,9 +12,7 @@ type BatchDetailQueries = {
 
 function findBatchInMonthLists(queryClient: QueryClient, batchId: string): BatchResponse | undefined {
   return queryClient
-    .getQueriesData<BatchResponse[]>({
-      predicate: ({ queryKey }) => getOperationName(queryKey) === 'listBatches',
-    })
+    .getQueriesData<BatchResponse[]>(createOperationFilter(['listBatches']))
     .flatMap(([, monthBatches]) => monthBatches ?? [])
     .find(({ id }) => id === batchId);
 }

@@ -5,7 +5,7 @@ import { ensureOnline } from '../../api/connection';
 import { showErrorToast } from '../../api/errors';
 import { cancelBatchesMutation, getBatchQueryKey } from '../../api/generated/@tanstack/react-query.gen';
 import type { BatchResponse, BulkCancelResponse } from '../../api/generated/types.gen';
-import { getOperationName, invalidateBatchQueries } from '../../api/queryClient';
+import { createOperationFilter, invalidateBatchQueries } from '../../api/queryClient';
 import { confirmAction, showToast, useModal, type ModalProps } from '../../components';
 import { getFirstLine, sumRecipientCounts } from '../batches/batchRules';
 
@@ -17,22 +17,20 @@ type CancelBatches = {
   summaryProps: CancelSummaryProps;
 };
 
-/** Shows the server's answer at once, even if the connection drops before the refetch. */
+/** Updates the cache from the response, in case the connection drops before the refetch. */
 function storeBatches(queryClient: QueryClient, batches: BatchResponse[]): void {
   const batchesById = new Map(batches.map((batch) => [batch.id, batch]));
-  queryClient.setQueriesData<BatchResponse[]>(
-    { predicate: ({ queryKey }) => getOperationName(queryKey) === 'listBatches' },
-    (monthBatches) =>
-      monthBatches?.some(({ id }) => batchesById.has(id))
-        ? monthBatches.map((batch) => batchesById.get(batch.id) ?? batch)
-        : undefined,
+  queryClient.setQueriesData<BatchResponse[]>(createOperationFilter(['listBatches']), (monthBatches) =>
+    monthBatches?.some(({ id }) => batchesById.has(id))
+      ? monthBatches.map((batch) => batchesById.get(batch.id) ?? batch)
+      : undefined,
   );
   for (const batch of batches) {
     queryClient.setQueryData(getBatchQueryKey({ path: { batchId: batch.id } }), batch);
   }
 }
 
-/** `onFinished` runs when the server has answered, whether it cancelled or skipped the batches. */
+/** `onFinished` runs after a successful response, whether the batches were cancelled or skipped. */
 export function useCancelBatches(onFinished?: () => void): CancelBatches {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -48,7 +46,7 @@ export function useCancelBatches(onFinished?: () => void): CancelBatches {
         showToast({ kind: 'success', message: t('schedule.cancel.done', { count: cancelled.length }) });
       }
     },
-    // A repeat is safe: the server counts a batch that it cancelled earlier as cancelled.
+    // A retry is idempotent: the server counts a batch that it cancelled earlier as cancelled.
     onError: (error, request): void => showErrorToast(error, () => mutate(request)),
     onSettled: () => void invalidateBatchQueries(queryClient),
   });

@@ -23,7 +23,7 @@ export function BodyInput({ ref }: Props): ReactElement {
   const [forcedSelection, setForcedSelection] = useState<Selection>();
 
   useEffect(() => {
-    // A selection is meaningless once a notice or another draft has replaced the body.
+    // A selection is invalid once a notice or another draft has replaced the body.
     if (body !== editedBodyRef.current) selectionRef.current = null;
   }, [body]);
 

@@ -13,48 +13,50 @@ const SUPPORTED_MIME_TYPES = ['image/jpeg', 'image/jpg', 'image/png', 'image/hei
 
 type PhotoPicker = { openPicker: () => Promise<void>; isPermissionDenied: boolean };
 
-function countFreeSlots(): number {
+function getRemainingImageCount(): number {
   return MAX_IMAGE_COUNT - useDraftStore.getState().images.length;
 }
 
 export function usePhotoPicker(): PhotoPicker {
   const { t } = useTranslation();
   const { photos } = useServices();
-  const [isPermissionDenied, setPermissionDenied] = useState(false);
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const isOpenRef = useRef(false);
 
   useEffect(() => {
     if (!isPermissionDenied) return;
-    // Picks up a grant made in the system settings.
+    // Detects a permission granted in the system settings.
     const subscription = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await photos.hasPermission())) setPermissionDenied(false);
+      if (state === 'active' && (await photos.hasPermission())) setIsPermissionDenied(false);
     });
     return () => subscription.remove();
   }, [isPermissionDenied, photos]);
 
-  function showRefusal(reason: 'limitReached' | 'unsupportedFormat' | 'unreadable'): void {
+  function showPhotoError(reason: 'limitReached' | 'unsupportedFormat' | 'unreadable'): void {
     showToast({ kind: 'error', message: t(`compose.photos.${reason}`) });
   }
 
   async function pickAndAttach(): Promise<void> {
     const isGranted = await photos.requestPermission();
-    setPermissionDenied(!isGranted);
+    setIsPermissionDenied(!isGranted);
     if (!isGranted) return;
 
-    const pickedPhotos = await photos.pickPhotos(countFreeSlots());
+    const pickedPhotos = await photos.pickPhotos(getRemainingImageCount());
     const supportedPhotos = pickedPhotos.filter(({ mimeType }) => SUPPORTED_MIME_TYPES.includes(mimeType));
-    if (supportedPhotos.length < pickedPhotos.length) showRefusal('unsupportedFormat');
-    if (supportedPhotos.length > countFreeSlots()) showRefusal('limitReached');
+    if (supportedPhotos.length < pickedPhotos.length) showPhotoError('unsupportedFormat');
+    if (supportedPhotos.length > getRemainingImageCount()) showPhotoError('limitReached');
 
-    void attachPhotos(photos, supportedPhotos.slice(0, countFreeSlots())).then(({ unreadableCount }) => {
-      if (unreadableCount > 0) showRefusal('unreadable');
-    });
+    void attachPhotos(photos, supportedPhotos.slice(0, getRemainingImageCount())).then(
+      ({ unreadableCount }) => {
+        if (unreadableCount > 0) showPhotoError('unreadable');
+      },
+    );
   }
 
   async function openPicker(): Promise<void> {
     if (isOpenRef.current) return;
     // A selectionLimit of 0 means unlimited, so a fourth image is refused before the picker opens.
-    if (countFreeSlots() === 0) return showRefusal('limitReached');
+    if (getRemainingImageCount() === 0) return showPhotoError('limitReached');
     isOpenRef.current = true;
     await pickAndAttach().catch(showErrorToast);
     isOpenRef.current = false;

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { BottomSheet, Chip, ChipRow, useModal } from '../../../components';
 import { useDraftStore } from '../draftStore';
-import { NOTICE_KINDS, type NoticeKind, type NoticeText } from './buildNotice';
 import { NoticeForm } from './NoticeForm';
+import { NOTICE_KINDS, type NoticeKind, type NoticeText } from './buildNotice';
 
 export function NoticeChips(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +13,6 @@ export function NoticeChips(): ReactElement {
   const sheet = useModal();
 
   function openSheet(kind: NoticeKind): void {
-    Keyboard.dismiss();
     setOpenedKind(kind);
     sheet.open();
   }

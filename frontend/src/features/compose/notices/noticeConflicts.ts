@@ -1,6 +1,6 @@
 import { getAttendance } from '../../../api/generated/sdk.gen';
 import type { AttendanceStatus, DayAttendanceResponse } from '../../../api/generated/types.gen';
-import { toAcademyDate } from '../../../i18n/dates';
+import { combineDateAndTime, toAcademyDate } from '../../../i18n/dates';
 import type { Draft } from '../draftStore';
 import { containsNoticeDate, type NoticeStatus } from './buildNotice';
 
@@ -34,9 +34,20 @@ export function findNoticeConflicts(
       .map((session) => session.startTime)
       .sort();
     if (startTime === undefined) return [{ ...student, reason: 'noClass' }];
-    const hasStarted = new Date(`${day.date}T${startTime}:00${utcOffset}`) <= now;
+    const hasStarted = combineDateAndTime(day.date, startTime, utcOffset) <= now;
     return hasStarted ? [] : [{ ...student, reason: 'laterClass', startTime }];
   });
+}
+
+/** An acceptance applies only while the student keeps the status that the user saw. */
+export function excludeAcceptedConflicts(
+  conflicts: readonly NoticeConflict[],
+  acceptedConflicts: readonly NoticeConflict[],
+): NoticeConflict[] {
+  return conflicts.filter(
+    ({ studentId, status }) =>
+      !acceptedConflicts.some((accepted) => accepted.studentId === studentId && accepted.status === status),
+  );
 }
 
 /** Compares an attendance notice with the server's records of `studentIds`. Any other draft has no conflict. */

@@ -7,6 +7,7 @@ import { IconBadge, Text } from '../../../components';
 import { useDateFormatter } from '../../../i18n/dates';
 import { useAcademy } from '../../../session/account';
 import { colors, spacing } from '../../../theme';
+import { getOutcome } from './resultRules';
 
 const OUTCOME_BADGES = {
   scheduled: { icon: 'clock', tone: 'action' },
@@ -18,12 +19,6 @@ const OUTCOME_BADGES = {
 } as const;
 
 const EARLIER_SUBMISSION_BADGE = { icon: 'alert-circle', tone: 'warning' } as const;
-
-function getOutcome({ state, counts }: BatchResponse): keyof typeof OUTCOME_BADGES {
-  if (state !== 'done') return state;
-  if (counts.failed === 0) return 'sent';
-  return counts.sent > 0 ? 'partlySent' : 'failed';
-}
 
 type Props = { batch: BatchResponse; isEarlierSubmission: boolean };
 

@@ -8,7 +8,7 @@ import type { SentBatch } from './useSendBatch';
 
 type ReviewState = { isSending: boolean; sentBatch: SentBatch | undefined; errors: (Error | null)[] };
 
-/** Holds the review open during a send, and replaces it with the result once the server has a batch. */
+/** Blocks back navigation during a send, and replaces the review with the result once the server has a batch. */
 export function useResultNavigation({ isSending, sentBatch, errors }: ReviewState): void {
   const navigation = useNavigation<RootScreenProps<'Review'>['navigation']>();
   const keyConflict = errors.map(getApiError).find((apiError) => apiError?.code === 'idempotencyKeyReused');

@@ -11,7 +11,7 @@ import { classifyDraft, findLongestNames, getEffectiveTitle } from '../draftRule
 import { useDraftStore } from '../draftStore';
 import { fetchNoticeConflicts, type NoticeConflict } from '../notices/noticeConflicts';
 
-/** A request together with the server's account of what it would send. */
+/** A request and the server's preview of it. */
 export type PreviewedRequest = { request: BatchRequest; preview: BatchPreviewResponse };
 
 type Previews = {
@@ -46,7 +46,7 @@ async function fetchPreviews(request: BatchRequest, idempotencyKey: string): Pro
   return { withDuplicates, withoutDuplicates: await previewRequest(reducedRequest, idempotencyKey) };
 }
 
-/** Omits the timestamps that follow the server's clock, so that only a change that matters alters the result. */
+/** Omits the timestamps that follow the server's clock, so that two fetches of an unchanged review compare equal. */
 function serializeReview({ withDuplicates, noticeConflicts }: ReviewedBatch): string {
   const { requestedAt, scheduledAt, ...preview } = withDuplicates.preview;
   return JSON.stringify({ preview, sendTime: requestedAt && scheduledAt, noticeConflicts });

@@ -136,7 +136,7 @@ describe('after a timeout', () => {
     expect(second).toEqual(first);
   });
 
-  it('withdraws the toast’s retry when the review closes', async () => {
+  it('hides the retry toast when the review closes', async () => {
     const { pressButton } = await renderAfterTimeout();
 
     await pressButton('Back');

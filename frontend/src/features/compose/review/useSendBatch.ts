@@ -23,15 +23,15 @@ type BatchSender = {
   error: Error | null;
 };
 
-type ReviewCallbacks = { verifyReview: () => Promise<boolean>; onRefused: () => void };
+type ReviewCallbacks = { verifyReview: () => Promise<boolean>; onValidationError: () => void };
 
 /**
  * Sends `previewed` as it is, provided that `verifyReview` resolves to true: a colleague's message, the roster,
- * attendance or the clock may have changed since the review opened. `onRefused` runs when the request is invalid.
+ * attendance or the clock may have changed since the review opened. `onValidationError` runs when the request is invalid.
  */
 export function useSendBatch(
   previewed: PreviewedRequest | null | undefined,
-  { verifyReview, onRefused }: ReviewCallbacks,
+  { verifyReview, onValidationError }: ReviewCallbacks,
 ): BatchSender {
   const queryClient = useQueryClient();
   // `isPending` changes only on the next render, which is too late for the second tap of a double tap.
@@ -60,7 +60,7 @@ export function useSendBatch(
       isSubmittedRef.current = false;
       // The review shows the earlier batch instead of an error.
       if (getApiError(error)?.code === 'idempotencyKeyReused') return;
-      if (getApiError(error) && !isRetryableError(error)) onRefused();
+      if (getApiError(error) && !isRetryableError(error)) onValidationError();
       showErrorToast(error, () => sendRef.current?.());
     },
   });

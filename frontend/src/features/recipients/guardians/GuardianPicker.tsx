@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse, StudentResponse } from '../../../api/generated/types.gen';
 import { BackHeader, Screen, TextButton } from '../../../components';
-import { findDuplicates } from '../findDuplicates';
+import { findDuplicates } from '../../../rules/findDuplicates';
 import { PickerFooter } from '../PickerFooter';
-import { useRecipientStore } from '../recipientStore';
 import { SearchableList } from '../SearchableList';
+import { useRecipientStore } from '../recipientStore';
 import { GroupRow } from './GroupRow';
+import { StudentRow } from './StudentRow';
 import { buildGuardianRows, filterGroups, groupStudents, type GuardianRow } from './guardianRows';
 import {
   convertSelectionToRecipients,
@@ -17,7 +18,6 @@ import {
   type GuardianSelection,
   toggleStudents,
 } from './guardianSelection';
-import { StudentRow } from './StudentRow';
 
 type Props = { students: StudentResponse[]; classes: ClassResponse[]; banner: ReactNode };
 

@@ -1,6 +1,6 @@
 import type { StudentResponse } from '../../../api/generated/types.gen';
+import { appendLastDigits } from '../../../rules/phone';
 import { convertStudentsToRecipients } from '../conversions';
-import { appendLastDigits } from '../formatRecipientLabel';
 import type { DraftRecipient } from '../mergeRecipients';
 
 /** Guardian ids, not student ids: removing one parent's chip leaves the student partly selected. */

@@ -77,8 +77,8 @@ function ExpiredImages({ imageKeys }: { imageKeys: string[] }): ReactElement {
   );
 }
 
-/** Says why the preview failed, and offers the repair. A repaired draft is previewed again. */
-export function PreviewRefusal({ error, onRetry, onChangeTime }: Props): ReactElement {
+/** Each corrective action changes the draft or its send time, which triggers a new preview. */
+export function PreviewError({ error, onRetry, onChangeTime }: Props): ReactElement {
   const { t } = useTranslation();
   const apiError = getApiError(error);
   const message = getErrorMessage(error);

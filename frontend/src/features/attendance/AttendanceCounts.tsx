@@ -15,7 +15,7 @@ type Props = {
   onSelect: (status: AttendanceStatus | null) => void;
 };
 
-export function StatusCounts({ date, students, selectedStatus, onSelect }: Props): ReactElement {
+export function AttendanceCounts({ date, students, selectedStatus, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const statuses = useDisplayedStatuses(date);
   return (
