@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createAcademy, signInToApi, type AcademyDescription } from './support/academy';
 import { getButton, saveStatus, selectStatus } from './support/attendance';
+import { getAcademyDate } from './support/batches';
 import { API_URL } from './support/environment';
 import { expect, signIn, test } from './support/fixtures';
 import { swipeLeft } from './support/touch';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const MATH_CLASS: AcademyDescription = {
   classes: [{ name: 'Math A' }],
@@ -133,7 +132,7 @@ test.describe('on a phone set to Los Angeles time', () => {
 
   test('a mark at 08:30 Seoul time is saved under the Seoul date', async ({ page, request }) => {
     // The server's clock is real and it refuses future dates, so the phone's clock is set to the previous day.
-    const date = new Date(Date.now() - DAY_MS).toLocaleDateString('en-CA', { timeZone: 'Asia/Seoul' });
+    const date = getAcademyDate(-1);
     await page.clock.install({ time: new Date(`${date}T08:30:00+09:00`) });
     const academy = await createAcademy(request, { students: [{ name: 'Minji' }] });
     await signIn(page, academy);

@@ -1,5 +1,6 @@
 import { createAcademy, listReceivedTexts } from './support/academy';
-import { getBodyField, openReview, pressButton, writeToClass } from './support/compose';
+import { selectStatus } from './support/attendance';
+import { getBodyField, openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -31,18 +32,14 @@ test('staff sign in, mark a student arrived and text each parent of a class', as
     academy.students.find((student) => student.name === name)?.guardians[0]?.phone;
   await signIn(page, academy);
 
-  await pressButton(page, 'Minji, Not present');
-  await page
-    .getByTestId('status-sheet')
-    .getByRole('button', { name: /^Arrived/ })
-    .click();
+  await selectStatus(page, 'Minji, Not present', 'Arrived');
   await expect(page.getByRole('button', { name: 'Minji, Arrived' })).toBeVisible();
 
   await writeToClass(page, 'Math A', 'Hello [Student] parent');
   await openReview(page);
   await pressButton(page, 'Send to 2 recipients');
 
-  await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
+  await waitUntilSent(page);
   await expect(page.getByLabel('Sent, 2', { exact: true })).toBeVisible();
   const texts = await listReceivedTexts(request, academy);
   expect(texts.map(({ phone, body }) => [body, phone]).sort()).toEqual([
@@ -79,10 +76,10 @@ test.describe('on a phone in another time zone', () => {
     page,
     request,
   }) => {
-    const window = { sendWindowStart: '08:00', sendWindowEnd: '21:00', weekendSending: false };
+    const sendingWindow = { sendWindowStart: '08:00', sendWindowEnd: '21:00', weekendSending: false };
     const saturday = findLaterSaturday();
     const monday = formatDay(new Date(saturday.getTime() + 2 * DAY_MS));
-    await signIn(page, await createAcademy(request, { ...window, classes, students: [MINJI] }));
+    await signIn(page, await createAcademy(request, { ...sendingWindow, classes, students: [MINJI] }));
     await writeToClass(page, 'Math A', 'Closed next week');
 
     await pressButton(page, 'Schedule');

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { createAcademy } from './support/academy';
+import { createAcademy, FAILING_PHONE } from './support/academy';
 import { createBatch, getAcademyDate, openCalendarDay } from './support/batches';
 import { getBodyField, openReview, pressButton, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
-
-// The gateway stand-in reports this number as not in service.
-const FAILING_PHONE = '+821055500177';
 
 async function openHistoryDay(page: Page, date: string) {
   await openTab(page, 'History');

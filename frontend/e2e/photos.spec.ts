@@ -1,6 +1,6 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import { createAcademy, listReceivedTexts, signInToApi } from './support/academy';
+import { createAcademy, listReceivedTexts, ONE_STUDENT, signInToApi } from './support/academy';
 import { openReview, pressButton, writeToClass } from './support/compose';
 import { API_URL } from './support/environment';
 import { expect, openTab, signIn, test } from './support/fixtures';
@@ -13,10 +13,7 @@ const CAMERA_SIZE = { width: 4032, height: 3024 };
 
 /** Attaches `files` to a draft, and returns the images as the server has stored them. */
 async function attachFiles(page: Page, request: APIRequestContext, files: ImageFile[]) {
-  const academy = await createAcademy(request, {
-    classes: [{ name: 'Math A' }],
-    students: [{ name: 'Minji', classes: ['Math A'] }],
-  });
+  const academy = await createAcademy(request, ONE_STUDENT);
   await signIn(page, academy);
   await writeToClass(page, 'Math A', 'The timetable is attached.');
 

@@ -8,7 +8,7 @@ import { swipeLeft } from './support/touch';
 const ACADEMY = { students: [{ name: 'Minji' }] };
 const date = getAcademyDate(2);
 
-function scheduleAt(body: string, time: string) {
+function buildScheduledBatch(body: string, time: string) {
   return { body, requestedAt: `${date}T${time}:00+09:00` };
 }
 
@@ -28,9 +28,9 @@ test('acceptance check 11: three batches cancelled together leave the Scheduled 
   request,
 }) => {
   const academy = await createAcademy(request, ACADEMY);
-  await createBatch(request, academy, scheduleAt('Exam', '09:00'));
-  await createBatch(request, academy, scheduleAt('Tuition', '13:00'));
-  await createBatch(request, academy, scheduleAt('Shuttle', '18:00'));
+  await createBatch(request, academy, buildScheduledBatch('Exam', '09:00'));
+  await createBatch(request, academy, buildScheduledBatch('Tuition', '13:00'));
+  await createBatch(request, academy, buildScheduledBatch('Shuttle', '18:00'));
   await signIn(page, academy);
   await openScheduleDay(page);
 
@@ -47,8 +47,8 @@ test('acceptance check 11: three batches cancelled together leave the Scheduled 
 
 test('a bulk cancel skips and names a batch that started sending meanwhile', async ({ page, request }) => {
   const academy = await createAcademy(request, ACADEMY);
-  const exam = await createBatch(request, academy, scheduleAt('Exam', '09:00'));
-  await createBatch(request, academy, scheduleAt('Tuition', '13:00'));
+  const exam = await createBatch(request, academy, buildScheduledBatch('Exam', '09:00'));
+  await createBatch(request, academy, buildScheduledBatch('Tuition', '13:00'));
   await signIn(page, academy);
   await openScheduleDay(page);
   await requestCancelOfAll(page);
@@ -65,7 +65,7 @@ test('a bulk cancel skips and names a batch that started sending meanwhile', asy
 
 test('a swipe reveals the button that cancels a batch', async ({ page, request }) => {
   const academy = await createAcademy(request, ACADEMY);
-  await createBatch(request, academy, scheduleAt('Exam', '09:00'));
+  await createBatch(request, academy, buildScheduledBatch('Exam', '09:00'));
   await signIn(page, academy);
   await openScheduleDay(page);
   const card = page.getByRole('button', { name: /Exam/ });
@@ -87,7 +87,7 @@ for (const [timezoneId, time] of [
 
     test('a batch keeps the day and time of the academy', async ({ page, request }) => {
       const academy = await createAcademy(request, ACADEMY);
-      await createBatch(request, academy, scheduleAt('Exam', time));
+      await createBatch(request, academy, buildScheduledBatch('Exam', time));
       await signIn(page, academy);
 
       await openScheduleDay(page);

@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import { createAcademy, listReceivedTexts, revokeSessions } from './support/academy';
-import { getBodyField, openReview, pressButton, writeToClass } from './support/compose';
+import { createAcademy, listReceivedTexts, ONE_STUDENT, revokeSessions } from './support/academy';
+import { getBodyField, openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
 import { API_URL } from './support/environment';
 import { expect, openTab, signIn, submitSignInForm, test } from './support/fixtures';
 
@@ -11,10 +11,7 @@ const ONE_TEXT = [{ body: 'Hello Minji parent' }];
 const TIMEOUT_NOTICE_TIMEOUT_MS = 25_000;
 
 async function reviewOneText(page: Page, request: APIRequestContext) {
-  const academy = await createAcademy(request, {
-    classes: [{ name: 'Math A' }],
-    students: [{ name: 'Minji', classes: ['Math A'] }],
-  });
+  const academy = await createAcademy(request, ONE_STUDENT);
   await signIn(page, academy);
   await writeToClass(page, 'Math A', BODY);
   return { academy, confirmButton: await openReview(page) };
@@ -25,10 +22,6 @@ async function sendWithDelayedResponse(page: Page) {
   await page.route(`${API_URL}/batches`, (route) => void route.fetch(), { times: 1 });
   await page.getByTestId('confirm-send').click();
   await expect(page.getByText(/safe to try again/)).toBeVisible({ timeout: TIMEOUT_NOTICE_TIMEOUT_MS });
-}
-
-async function waitUntilSent(page: Page) {
-  await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
 }
 
 test('a double tap sends one text', async ({ page, request }) => {

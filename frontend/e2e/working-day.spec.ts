@@ -3,7 +3,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import { createAcademy, listReceivedTexts, type TestAcademy } from './support/academy';
 import { getButton, saveStatus } from './support/attendance';
 import { createBatch } from './support/batches';
-import { openReview, pressButton, writeToClass } from './support/compose';
+import { openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
 import { API_URL } from './support/environment';
 import { expect, openTab, signIn, submitSignInForm, test } from './support/fixtures';
 
@@ -15,7 +15,7 @@ const SIBLINGS = {
 
 async function sendDraft(page: Page) {
   await (await openReview(page)).click();
-  await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
+  await waitUntilSent(page);
   await pressButton(page, 'Done');
 }
 
@@ -145,7 +145,7 @@ test('a send that the connection interrupts goes out once when it returns', asyn
   await expect(page.getByTestId('offline-banner')).toHaveCount(0);
   await confirmButton.click();
 
-  await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
+  await waitUntilSent(page);
   expect(await listReceivedBodies(request, academy)).toEqual(['Closed on Friday']);
 });
 

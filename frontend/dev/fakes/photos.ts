@@ -1,4 +1,4 @@
-import type { JpegPhoto } from '../../src/services/jpegConversion';
+import { convertToJpeg, type JpegPhoto } from '../../src/services/jpegConversion';
 import { devicePhotos, type PhotosService, type PickedPhoto } from '../../src/services/photos';
 
 export type FakePhotos = PhotosService & {
@@ -7,6 +7,11 @@ export type FakePhotos = PhotosService & {
   setNextSelection: (photos: PickedPhoto[]) => void;
   getPermissionRequestCount: () => number;
 };
+
+async function readObjectUrl(uri: string): Promise<Uint8Array> {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
 
 /** Stands in for the photo library and its permission. The conversion is the production one. */
 export function createFakePhotos(): FakePhotos {
@@ -25,7 +30,7 @@ export function createFakePhotos(): FakePhotos {
       nextSelection = null;
       return selection ?? devicePhotos.pickPhotos(selectionLimit);
     },
-    convertToJpeg: devicePhotos.convertToJpeg,
+    convertToJpeg: (photo) => convertToJpeg(photo, readObjectUrl),
     async createUploadPart(photo: JpegPhoto): Promise<Blob> {
       const response = await fetch(photo.uri);
       return response.blob();

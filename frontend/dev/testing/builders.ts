@@ -7,6 +7,8 @@ const ACADEMY_ID = '00000000-0000-4000-8000-000000000001';
 const STAFF_ID = '00000000-0000-4000-8000-000000000002';
 
 export const TODAY = '2027-01-11';
+/** The addressee fields of a contact or a typed number. */
+export const NO_STUDENT = { guardianIds: [], studentIds: [], studentNames: [] };
 
 let phoneCount = 0;
 

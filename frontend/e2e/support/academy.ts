@@ -33,6 +33,14 @@ type ReceivedText = {
   imageCount: number;
 };
 
+export const ONE_STUDENT: AcademyDescription = {
+  classes: [{ name: 'Math A' }],
+  students: [{ name: 'Minji', classes: ['Math A'] }],
+};
+
+/** The gateway stand-in reports this number as not in service. */
+export const FAILING_PHONE = '+821055500177';
+
 /** Creates an academy that no other test uses. Without `description`, it is a copy of the large demo academy. */
 export async function createAcademy(
   request: APIRequestContext,

@@ -19,6 +19,10 @@ export async function writeToClass(page: Page, className: string, body: string) 
   await getBodyField(page).fill(body);
 }
 
+export async function waitUntilSent(page: Page) {
+  await expect(page.getByRole('heading', { name: 'Message sent' })).toBeVisible();
+}
+
 /** Presses "Send now" and waits for the review. Returns its confirm button. */
 export async function openReview(page: Page) {
   await pressButton(page, 'Send now');

@@ -6,6 +6,7 @@ import {
   type SaveOptions,
 } from 'expo-image-manipulator';
 
+import { isOpaquePng } from './pngHeader';
 import { compositeOverWhite } from './transparency';
 
 const MAX_JPEG_BYTES = 307_200;
@@ -62,7 +63,11 @@ async function removeTransparency(pngUri: string): Promise<string> {
   return compositeOverWhite(scaledPng.base64) ?? scaledPng.uri;
 }
 
-export async function convertToJpeg(photo: { uri: string; mimeType: string }): Promise<JpegPhoto> {
-  const opaqueUri = photo.mimeType === 'image/png' ? await removeTransparency(photo.uri) : photo.uri;
-  return runWithDecodedImage(opaqueUri, saveJpegWithinLimits);
+export async function convertToJpeg(
+  { uri, mimeType }: { uri: string; mimeType: string },
+  readFile: (uri: string) => Promise<Uint8Array>,
+): Promise<JpegPhoto> {
+  // `removeTransparency` decodes every pixel on the JavaScript thread, so an opaque PNG skips it.
+  const mayBeTransparent = mimeType === 'image/png' && !isOpaquePng(await readFile(uri));
+  return runWithDecodedImage(mayBeTransparent ? await removeTransparency(uri) : uri, saveJpegWithinLimits);
 }

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import {
   getMediaLibraryPermissionsAsync,
@@ -62,7 +62,7 @@ export const devicePhotos: PhotosService = {
     return (assets ?? []).map((asset) => ({ uri: asset.uri, mimeType: getMimeType(asset) }));
   },
 
-  convertToJpeg,
+  convertToJpeg: (photo) => convertToJpeg(photo, (uri) => new File(uri).bytes()),
 
   async createUploadPart(photo: JpegPhoto): Promise<UploadPart> {
     return { uri: photo.uri, name: 'photo.jpg', type: 'image/jpeg' };

@@ -1,19 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { buildAddressee } from '../../../dev/testing/builders';
+import { buildAddressee, NO_STUDENT } from '../../../dev/testing/builders';
 import { getBodyInput, renderCompose } from '../../../dev/testing/compose';
 import { advanceTime } from '../../../dev/testing/render';
 import * as chips from '../../components/Chip';
 import * as messageRules from '../../rules/message';
 
-const MANUAL_RECIPIENT = buildAddressee({
-  source: 'manual',
-  name: null,
-  guardianIds: [],
-  studentIds: [],
-  studentNames: [],
-});
+const MANUAL_RECIPIENT = buildAddressee({ ...NO_STUDENT, source: 'manual', name: null });
 
 function buildRecipients(count: number) {
   return Array.from({ length: count }, (_, index) => buildAddressee({ studentNames: [`Student ${index}`] }));

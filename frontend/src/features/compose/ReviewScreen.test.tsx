@@ -1,18 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAddressee, buildBatchPreview } from '../../../dev/testing/builders';
+import { buildAddressee, buildBatchPreview, NO_STUDENT } from '../../../dev/testing/builders';
 import { buildPickedPhotos, getBodyInput, renderCompose, renderReview } from '../../../dev/testing/compose';
 import { createFakeApi } from '../../../dev/testing/fakeApi';
 
 const MINJI = buildAddressee({ studentNames: ['Minji'] });
 const JUNHO = buildAddressee({ studentNames: ['Junho'] });
-const BUS_DRIVER = buildAddressee({
-  source: 'contact',
-  name: 'Bus driver',
-  guardianIds: [],
-  studentIds: [],
-  studentNames: [],
-});
+const BUS_DRIVER = buildAddressee({ ...NO_STUDENT, source: 'contact', name: 'Bus driver' });
 const MOVED_TO_MONDAY = {
   requestedAt: '2027-01-16T07:00:00+09:00',
   scheduledAt: '2027-01-18T08:00:00+09:00',
@@ -114,9 +108,14 @@ describe('recipients who already get the text that day', () => {
     return renderReview({ api, recipients });
   }
 
-  it('are named and left out of the send', async () => {
-    const { api, pressButton } = await renderWithDuplicate();
+  it('are named', async () => {
+    await renderWithDuplicate();
+
     expect(screen.getByText(/^Minji’s/)).toBeOnTheScreen();
+  });
+
+  it('are left out of the send', async () => {
+    const { api, pressButton } = await renderWithDuplicate();
 
     await pressButton('Send to 1 recipient');
 
@@ -148,13 +147,22 @@ describe('recipients who already get the text that day', () => {
 });
 
 describe('a refused draft', () => {
-  it('has its unsupported characters named and removed', async () => {
+  function renderWithEmoji() {
     const api = createFakeApi();
     api
       .once('POST /batches/preview')
       .replyWithError(422, 'unsupportedCharacters', { characters: ['😊', '✅'] });
-    const { pressButton } = await renderReview({ api, draft: { body: '휴원😊✅😊' } });
+    return renderReview({ api, draft: { body: '휴원😊✅😊' } });
+  }
+
+  it('has its unsupported characters named', async () => {
+    await renderWithEmoji();
+
     expect(screen.getByText('Texts can’t carry 😊 ✅')).toBeOnTheScreen();
+  });
+
+  it('has its unsupported characters removed on request', async () => {
+    const { pressButton } = await renderWithEmoji();
 
     await pressButton('Remove them');
 

@@ -11,7 +11,7 @@ import { combineDateAndTime, toAcademyDate } from '../../i18n/dates';
 import { useServices } from '../../services';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
-import { findLeadTimeProblem, hasSendingRestriction, MAX_LEAD_DAYS } from './sendTimeRules';
+import { getLeadTimeError, hasSendingRestriction, MAX_LEAD_DAYS } from './sendTimeRules';
 
 const TOMORROW_PRESET_TIMES = ['09:00', '14:00'];
 
@@ -46,8 +46,8 @@ export function ScheduleForm({ initialRequestedAt, onSubmit, onSendNow }: Props)
   }
 
   function submitTime(): void {
-    const problem = findLeadTimeProblem(time, new Date());
-    if (problem) setErrorMessage(t(`compose.scheduleSheet.${problem}`));
+    const error = getLeadTimeError(time, new Date(), t);
+    if (error) setErrorMessage(error);
     else onSubmit(time.toISOString());
   }
 
