@@ -8,7 +8,7 @@ import { Pill, StatusPill, Text, useIsStacked } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing, tones } from '../../theme';
-import { getFirstLine } from './batchRules';
+import { getSummaryLine } from './batchRules';
 
 type BatchDetail = { text: string; isFailure?: boolean };
 
@@ -46,7 +46,8 @@ type Props = { batch: BatchResponse; details: readonly BatchDetail[]; pill?: Rea
 
 /** The time, first line and details of a batch, for a parent with `batchRowStyle`. */
 export function BatchSummary({ batch, details, pill }: Props): ReactElement {
-  const { formatTime } = useDateFormatter(useAcademy().utcOffset);
+  const academy = useAcademy();
+  const { formatTime } = useDateFormatter(academy.utcOffset);
   const isStacked = useIsStacked();
   const isCancelled = batch.state === 'cancelled';
   const time = (
@@ -60,7 +61,7 @@ export function BatchSummary({ batch, details, pill }: Props): ReactElement {
       <View style={styles.texts}>
         {isStacked && time}
         <Text variant="bodyStrong" color={isCancelled ? colors.textTertiary : undefined} numberOfLines={1}>
-          {getFirstLine(batch)}
+          {getSummaryLine(batch, academy.name)}
         </Text>
         <View style={styles.detailLine}>
           <BatchDetails details={details} />

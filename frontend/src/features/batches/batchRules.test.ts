@@ -1,5 +1,11 @@
 import { buildBatch, buildRecipient } from '../../../dev/testing/builders';
-import { getFirstLine, getOriginalTime, groupBatchesByDate, isOutcomeUncertain } from './batchRules';
+import {
+  getFirstLine,
+  getSummaryLine,
+  getOriginalTime,
+  groupBatchesByDate,
+  isOutcomeUncertain,
+} from './batchRules';
 
 describe('groupBatchesByDate', () => {
   it.each([
@@ -9,6 +15,15 @@ describe('groupBatchesByDate', () => {
     const batchesByDate = groupBatchesByDate([buildBatch({ scheduledAt })], '+09:00');
 
     expect([...batchesByDate.keys()]).toEqual([expectedDate]);
+  });
+});
+
+describe('getSummaryLine', () => {
+  it.each([
+    ['[Haneul] [Student] is late', '[Student] is late'],
+    ['[Student] is late', '[Student] is late'],
+  ])('summarizes "%s" as "%s"', (body, expectedLine) => {
+    expect(getSummaryLine(buildBatch({ body }), 'Haneul')).toBe(expectedLine);
   });
 });
 

@@ -12,6 +12,13 @@ export function getFirstLine(batch: BatchResponse): string {
   return batch.body.trim().split('\n', 1).join('');
 }
 
+/** Omits a leading "[academyName] ", which every notice has and which would fill a third of a list row. */
+export function getSummaryLine(batch: BatchResponse, academyName: string): string {
+  const line = getFirstLine(batch);
+  const prefix = `[${academyName}] `;
+  return line.startsWith(prefix) ? line.slice(prefix.length) : line;
+}
+
 export function isCancellable(batch: BatchResponse): boolean {
   return batch.state === 'scheduled';
 }

@@ -8,7 +8,7 @@ import { Text, TextButton, Touchable } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
-import { getFirstLine } from '../batches/batchRules';
+import { getSummaryLine } from '../batches/batchRules';
 import { useOpenCompose } from '../compose/useOpenCompose';
 import { CardRow } from '../recipients/CardRow';
 
@@ -18,7 +18,8 @@ export function BatchGroupHeader({ batch, isResendPending, onResend }: Props): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openMessage } = useOpenCompose();
-  const { formatTime } = useDateFormatter(useAcademy().utcOffset);
+  const academy = useAcademy();
+  const { formatTime } = useDateFormatter(academy.utcOffset);
   const author = t('history.batch.author', { name: batch.createdByName });
 
   return (
@@ -30,7 +31,7 @@ export function BatchGroupHeader({ batch, isResendPending, onResend }: Props): R
           style={styles.texts}
         >
           <Text variant="bodyStrong" numberOfLines={2}>
-            {getFirstLine(batch)}
+            {getSummaryLine(batch, academy.name)}
           </Text>
           <Text variant="caption" color={colors.textTertiary} isTabular>
             {[formatTime(batch.scheduledAt), batch.type, author].join(' · ')}
