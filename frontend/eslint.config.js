@@ -22,7 +22,12 @@ module.exports = defineConfig([
       'import/no-default-export': 'error',
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }] },
+        {
+          paths: [
+            { name: 'zod', message: "Import 'zod/v3': 'zod' adds a second, larger copy to the bundle." },
+          ],
+          patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }],
+        },
       ],
     },
   },

@@ -6,7 +6,8 @@ export default defineConfig({
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
-    { name: 'zod', requests: false, dates: { offset: true } },
+    // The 'zod' entry point adds 0.5 MB to the Hermes bytecode, because Metro does not tree-shake it.
+    { name: 'zod', compatibilityVersion: 3, requests: false, dates: { offset: true } },
     { name: '@hey-api/sdk', validator: { response: 'zod' } },
     '@tanstack/react-query',
   ],

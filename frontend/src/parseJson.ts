@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 /** Returns undefined when `json` is missing, malformed or does not match `schema`. */
 export function parseJson<Value>(json: string | null, schema: ZodType<Value>): Value | undefined {

@@ -1,6 +1,6 @@
 import { type DehydratedState, hashKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { z, type ZodType } from 'zod';
+import { z, type ZodType } from 'zod/v3';
 
 import { parseJson } from '../parseJson';
 import * as schemas from './generated/zod.gen';

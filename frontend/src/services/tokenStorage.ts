@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { zAcademyResponse, zStaffResponse } from '../api/generated/zod.gen';
 import { parseJson } from '../parseJson';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { type Control, useForm, type UseFormSetFocus } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorMessage } from '../../api/errors';
 import type { SignInRequest } from '../../api/generated/types.gen';

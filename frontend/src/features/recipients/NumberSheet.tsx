@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BottomSheet, Button, type ModalController, Notice, TextField } from '../../components';
 import { spacing } from '../../theme';
