@@ -37,10 +37,10 @@ test('acceptance check 4: History detail names two guardians, a contact and a ty
   const rows = page.getByTestId('recipient-row');
   await expect(rows).toHaveCount(4);
   for (const expectedText of [
-    /Minji’s Mom.*Sent010-5550-0111 · Guardian/,
-    /Minji’s Dad.*Sent010-5550-0112 · Guardian/,
-    /Bus driver.*Sent010-5550-7101 · Contact/,
-    /010-5550-0123.*SentTyped number/,
+    /Minji’s Mom.*010-5550-0111 · Guardian.*Sent/,
+    /Minji’s Dad.*010-5550-0112 · Guardian.*Sent/,
+    /Bus driver.*010-5550-7101 · Contact.*Sent/,
+    /010-5550-0123.*Typed number.*Sent/,
   ]) {
     await expect(rows.filter({ hasText: expectedText })).toHaveCount(1);
   }
