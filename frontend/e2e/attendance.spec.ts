@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createAcademy, signInToApi, type AcademyDescription } from './support/academy';
-import { getButton, saveStatus, selectStatus } from './support/attendance';
+import { saveStatus, selectStatus } from './support/attendance';
 import { getAcademyDate } from './support/batches';
+import { getButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import { expect, signIn, test } from './support/fixtures';
 import { swipeLeft } from './support/touch';

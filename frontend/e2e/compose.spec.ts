@@ -1,6 +1,7 @@
 import { createAcademy, listReceivedTexts } from './support/academy';
 import { selectStatus } from './support/attendance';
-import { getBodyField, openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
+import { pressButton } from './support/buttons';
+import { getBodyField, openReview, waitUntilSent, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

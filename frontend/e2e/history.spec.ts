@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { createAcademy, FAILING_PHONE } from './support/academy';
 import { createBatch, getAcademyDate, openCalendarDay } from './support/batches';
-import { getBodyField, openReview, pressButton, writeToClass } from './support/compose';
+import { pressButton } from './support/buttons';
+import { getBodyField, openReview, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
 
 async function openHistoryDay(page: Page, date: string) {

@@ -1,7 +1,8 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { createAcademy, listReceivedTexts, ONE_STUDENT, signInToApi } from './support/academy';
-import { openReview, pressButton, writeToClass } from './support/compose';
+import { pressButton } from './support/buttons';
+import { openReview, writeToClass } from './support/compose';
 import { API_URL } from './support/environment';
 import { expect, openTab, signIn, test } from './support/fixtures';
 import { addPortraitOrientation, drawImage, type ImageFile, inspectImage } from './support/images';

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createAcademy, listReceivedTexts } from './support/academy';
-import { openReview, pressButton, writeToClass } from './support/compose';
+import { pressButton } from './support/buttons';
+import { openReview, writeToClass } from './support/compose';
 import { expect, openTab, signIn, test } from './support/fixtures';
 
 const SIBLINGS = {

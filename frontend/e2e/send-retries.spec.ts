@@ -1,7 +1,8 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { createAcademy, listReceivedTexts, ONE_STUDENT, revokeSessions } from './support/academy';
-import { getBodyField, openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
+import { pressButton } from './support/buttons';
+import { getBodyField, openReview, waitUntilSent, writeToClass } from './support/compose';
 import { API_URL } from './support/environment';
 import { expect, openTab, signIn, submitSignInForm, test } from './support/fixtures';
 

@@ -1,11 +1,13 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { createAcademy, listReceivedTexts, type TestAcademy } from './support/academy';
-import { getButton, saveStatus } from './support/attendance';
+import { saveStatus } from './support/attendance';
 import { createBatch } from './support/batches';
-import { openReview, pressButton, waitUntilSent, writeToClass } from './support/compose';
+import { getButton, pressButton } from './support/buttons';
+import { openReview, waitUntilSent, writeToClass } from './support/compose';
+import { signInToConsole } from './support/console';
 import { API_URL } from './support/environment';
-import { expect, openTab, signIn, submitSignInForm, test } from './support/fixtures';
+import { expect, openTab, signIn, test } from './support/fixtures';
 
 const SHARED_GUARDIANS = [{ name: 'Mom', phone: '+821055503001' }];
 const SIBLINGS = {
@@ -24,8 +26,7 @@ async function listReceivedBodies(request: APIRequestContext, academy: TestAcade
 }
 
 async function openConsolePage(page: Page, academy: TestAcademy, path: string) {
-  await page.goto(`${API_URL}/admin/`);
-  await submitSignInForm(page, academy, 'admin');
+  await signInToConsole(page, academy);
   await expect(page.getByRole('navigation', { name: 'Sections' })).toBeVisible();
   await page.goto(`${API_URL}/admin/${path}`);
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Addressee, BatchPreviewResponse, BatchResponse } from '../../src/api/generated/types.gen';
-import { type Draft, useDraftStore } from '../../src/features/compose/draftStore';
-import { useRecipientStore } from '../../src/features/recipients/recipientStore';
+import { type Draft, useDraftStore } from '../../src/features/compose/draft/draftStore';
+import { useRecipientStore } from '../../src/features/recipients/draft/recipientStore';
 import type { PickedPhoto } from '../../src/services/photos';
 import { buildAddressee, buildBatch, buildBatchPreview } from './builders';
 import { createFakeApi } from './fakeApi';

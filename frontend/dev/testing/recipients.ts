@@ -1,5 +1,8 @@
-import { convertToRequestRecipients, createManualRecipient } from '../../src/features/recipients/conversions';
-import { useRecipientStore } from '../../src/features/recipients/recipientStore';
+import {
+  convertToRequestRecipients,
+  createManualRecipient,
+} from '../../src/features/recipients/draft/conversions';
+import { useRecipientStore } from '../../src/features/recipients/draft/recipientStore';
 
 /** Returns `count` invented numbers, counting up from 010-5570-0000. */
 export function buildManualRecipients(count: number) {

@@ -2,7 +2,7 @@ import type { APIRequestContext } from '@playwright/test';
 
 import { createAcademy, signInToApi, type TestAcademy } from '../support/academy';
 import { getAcademyDate } from '../support/batches';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { API_URL } from '../support/environment';
 import { signIn } from '../support/fixtures';
 import { closeSheet, getSkeleton } from './support/actions';

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { RecipientResponse } from '../../src/api/generated/types.gen';
 import { createAcademy } from '../support/academy';
 import { createBatch, getAcademyDate, makeBatchDue } from '../support/batches';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { openTab, signIn } from '../support/fixtures';
 import { swipeLeft } from '../support/touch';
 import { closeSheet, getSkeleton } from './support/actions';

@@ -1,5 +1,5 @@
 import { createAcademy } from '../support/academy';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { openTab, signIn } from '../support/fixtures';
 import { attachPhoto, closeSheet, fillBody, writeToAllGuardians } from './support/actions';
 import { test } from './support/fixtures';

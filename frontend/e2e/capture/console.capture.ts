@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createAcademy, revokeSessions, type TestAcademy } from '../support/academy';
+import { createAcademy, revokeSessions } from '../support/academy';
 import { getAcademyDate } from '../support/batches';
+import { signInToConsole } from '../support/console';
 import { API_URL } from '../support/environment';
 import { submitSignInForm } from '../support/fixtures';
 import { test } from './support/fixtures';
@@ -41,12 +42,6 @@ const OTHER_PAGES: ConsolePage[] = [
 // Invented. The rows give a new student, a question about a known name and a skipped row.
 const ROSTER_CSV =
   '이름,반,어머니 번호\n서하람,수학 C,010-5550-7201\n김민지,수학 A,010-5550-7202\n,수학 A,010-5550-7203\n';
-
-async function signInToConsole(page: Page, academy: TestAcademy) {
-  await page.goto(`${API_URL}/admin/sign-in`);
-  await submitSignInForm(page, academy, 'admin');
-  await page.waitForURL(`${API_URL}/admin/`);
-}
 
 async function openPage(page: Page, path: string, selectors: string[] = []) {
   await page.goto(`${API_URL}/admin/${path}`);

@@ -1,7 +1,7 @@
 import type { BatchPreviewResponse, BatchResponse } from '../../src/api/generated/types.gen';
 import { createAcademy } from '../support/academy';
 import { createBatch } from '../support/batches';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { openTab, signIn } from '../support/fixtures';
 import { enterNumbers, fillBody, writeToAllGuardians } from './support/actions';
 import { test } from './support/fixtures';

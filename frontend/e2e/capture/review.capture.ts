@@ -3,7 +3,7 @@ import { nextSaturday } from 'date-fns/nextSaturday';
 
 import { createAcademy } from '../support/academy';
 import { createBatch, getAcademyDate } from '../support/batches';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { signIn } from '../support/fixtures';
 import { attachPhoto, enterNumbers, getSkeleton, writeToAllGuardians } from './support/actions';
 import { test } from './support/fixtures';

@@ -1,5 +1,5 @@
 import { createAcademy, revokeSessions } from '../support/academy';
-import { pressButton } from '../support/compose';
+import { pressButton } from '../support/buttons';
 import { openTab, signIn, submitSignInForm } from '../support/fixtures';
 import { closeSheet } from './support/actions';
 import { test } from './support/fixtures';

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './buttons';
 import { expect } from './fixtures';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function selectStatus(page: Page, cardLabel: string, statusLabel: string) {
   await getButton(page, cardLabel).click();

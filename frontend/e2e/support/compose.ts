@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './buttons';
 import { expect, openTab } from './fixtures';
 
 export function getBodyField(page: Page) {
   return page.getByRole('textbox', { name: 'Message', exact: true });
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens Compose, and writes `body` to the guardians of every student in `className`. */

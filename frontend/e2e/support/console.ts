@@ -11,7 +11,7 @@ import { expect, submitSignInForm } from './fixtures';
 type RegisteredAcademy = Pick<TestAcademy, 'code' | 'senderNumber' | 'password'>;
 type Account = { name: string; username: string; password: string };
 
-const ADMIN_USERNAME = 'director';
+const ADMIN_USERNAME = 'admin';
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 // The command requires these settings, and creating an academy uses none of them.
 const UNUSED_SETTINGS = {
@@ -43,8 +43,9 @@ export async function createAcademyByCommand(): Promise<RegisteredAcademy> {
 }
 
 export async function signInToConsole(page: Page, academy: RegisteredAcademy): Promise<void> {
-  await page.goto(`${API_URL}/admin/`);
+  await page.goto(`${API_URL}/admin/sign-in`);
   await submitSignInForm(page, academy, ADMIN_USERNAME);
+  await page.waitForURL(`${API_URL}/admin/`);
 }
 
 async function openSection(page: Page, name: string): Promise<void> {

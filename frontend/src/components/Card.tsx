@@ -4,8 +4,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../theme';
 import { Touchable } from './Touchable';
 
-export const CARD_PADDING = 14;
-
 type Props = { children: ReactNode; onPress?: () => void; style?: StyleProp<ViewStyle> };
 
 export function Card({ children, onPress, style }: Props): ReactElement {
@@ -19,7 +17,7 @@ export function Divider(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    padding: CARD_PADDING,
+    padding: 14,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.card,

@@ -15,25 +15,23 @@ type Props = {
   onPress: () => void;
   icon?: IconName;
   isSelected?: boolean;
-  accessibilityLabel?: string;
-  testID?: string;
 };
 
 export function Chip({
   label,
   icon,
   isSelected,
-  accessibilityLabel = label,
-  ...touchableProps
+
+  onPress,
 }: Props): ReactElement {
   const color = isSelected ? colors.textOnDark : colors.textSecondary;
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-selected={isSelected}
       hitSlop={HIT_SLOP}
       style={[styles.chip, isSelected && styles.selected]}
-      {...touchableProps}
+      onPress={onPress}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="captionStrong" color={color} numberOfLines={1} isTabular style={styles.label}>
@@ -43,9 +41,9 @@ export function Chip({
   );
 }
 
-type RemovableChipProps = { label: string; onRemove: () => void; testID?: string };
+type RemovableChipProps = { label: string; onRemove: () => void };
 
-export function RemovableChip({ label, onRemove, testID }: RemovableChipProps): ReactElement {
+export function RemovableChip({ label, onRemove }: RemovableChipProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable
@@ -53,9 +51,8 @@ export function RemovableChip({ label, onRemove, testID }: RemovableChipProps): 
       hitSlop={HIT_SLOP}
       onPress={onRemove}
       style={[styles.chip, styles.removable]}
-      testID={testID}
     >
-      {/* A middle ellipsis keeps the end of the label, which tells namesakes apart. */}
+      {/* A middle ellipsis keeps the end of the label, which distinguishes equal names. */}
       <Text
         variant="captionStrong"
         color={colors.brand}

@@ -40,10 +40,9 @@ type RowProps = {
   value?: string;
   trailing?: ReactNode;
   onPress?: () => void;
-  testID?: string;
 };
 
-export function Row({ label, icon, value, trailing, onPress, testID }: RowProps): ReactElement {
+export function Row({ label, icon, value, trailing, onPress }: RowProps): ReactElement {
   const content = (
     <>
       {icon && <Icon name={icon} size={18} />}
@@ -60,11 +59,11 @@ export function Row({ label, icon, value, trailing, onPress, testID }: RowProps)
     </>
   );
   return onPress ? (
-    <Touchable feedback="dim" onPress={onPress} style={styles.row} testID={testID}>
+    <Touchable feedback="dim" onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
-    <View accessible={!trailing} style={styles.row} testID={testID}>
+    <View accessible={!trailing} style={styles.row}>
       {content}
     </View>
   );

@@ -13,7 +13,6 @@ type Props = {
   color?: string;
   disabled?: boolean;
   accessibilityLabel?: string;
-  testID?: string;
 };
 
 export function TextButton({

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialogHost, ToastHost } from '../components';
 import { SignInScreen } from '../features/auth/SignInScreen';
-import { ReviewScreen } from '../features/compose/ReviewScreen';
-import { SendResultScreen } from '../features/compose/SendResultScreen';
+import { BatchDetailScreen } from '../features/batchDetail/BatchDetailScreen';
+import { ReviewScreen } from '../features/compose/review/ReviewScreen';
 import { HistoryDetailScreen } from '../features/history/HistoryDetailScreen';
-import { ContactPickerScreen } from '../features/recipients/ContactPickerScreen';
-import { GuardianPickerScreen } from '../features/recipients/GuardianPickerScreen';
-import { RecipientListScreen } from '../features/recipients/RecipientListScreen';
-import { BatchDetailScreen } from '../features/schedule/BatchDetailScreen';
+import { ContactPickerScreen } from '../features/recipients/contacts/ContactPickerScreen';
+import { GuardianPickerScreen } from '../features/recipients/guardians/GuardianPickerScreen';
+import { RecipientListScreen } from '../features/recipients/list/RecipientListScreen';
+import { SendResultScreen } from '../features/sendResult/SendResultScreen';
 import { colors } from '../theme';
-import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

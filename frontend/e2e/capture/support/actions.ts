@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { pressButton } from '../../support/compose';
+import { pressButton } from '../../support/buttons';
 import { openTab } from '../../support/fixtures';
 import { drawImage } from '../../support/images';
 

@@ -1,4 +1,4 @@
-import type { AcademyDescription } from '../../support/academy';
+import { FAILING_PHONE, type AcademyDescription } from '../../support/academy';
 
 // Every name and number in this file is invented.
 const ENGLISH = {
@@ -42,9 +42,6 @@ const KOREAN: Sample = {
 };
 
 export const SAMPLES = { en: ENGLISH, ko: KOREAN };
-
-/** The gateway stand-in fails this number. */
-const FAILING_PHONE = '+821055500177';
 
 /** Five students in the first class, of whom one has a failing number and one has none, and two others. */
 export function describeAcademy(sample: Sample): AcademyDescription {

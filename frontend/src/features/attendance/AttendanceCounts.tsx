@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendanceStatus } from '../../api/generated/types.gen';
 import { CountBox, CountBoxRow, statusAppearance } from '../../components';
-import { useDisplayedStatuses } from './displayedState';
 import type { RosterStudent } from './roster';
-import { ATTENDANCE_STATUSES } from './statusRules';
+import { useDisplayedStatuses } from './status/displayedState';
+import { ATTENDANCE_STATUSES } from './status/statusRules';
 
 type Props = {
   date: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, SearchField, SegmentedControl } from '../../components';
-import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { usePullToRefresh } from '../../queryStates/usePullToRefresh';
 import { sizes, spacing } from '../../theme';
 import { AttendanceCounts } from './AttendanceCounts';
 import { ClassHeader } from './ClassHeader';
@@ -14,8 +14,8 @@ import { HomeHeader, HomeOfflineBanner } from './HomeHeader';
 import { MessageGuardiansButton } from './MessageGuardiansButton';
 import { StudentCard } from './StudentCard';
 import type { ListRow } from './listRows';
-import type { DayContext } from './markActions';
 import type { RosterStudent } from './roster';
+import type { DayContext } from './status/markActions';
 import { useListView } from './useListView';
 import { useRoster } from './useRoster';
 

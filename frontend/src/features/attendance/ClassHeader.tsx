@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, TextButton, useIsStacked } from '../../components';
 import { colors, sizes, spacing } from '../../theme';
-import { useDisplayedStatuses } from './displayedState';
-import { markSectionArrived, markSectionLeft, type DayContext } from './markActions';
 import { summarizeSection, type RosterSection } from './roster';
+import { useDisplayedStatuses } from './status/displayedState';
+import { markSectionArrived, markSectionLeft, type DayContext } from './status/markActions';
 
 type Props = { context: DayContext; section: RosterSection };
 
@@ -46,7 +46,7 @@ export const ClassHeader = memo(function ClassHeader({ context, section }: Props
         </Text>
       </View>
       <View style={styles.actions}>
-        {/* A student who never comes must not keep the rest of the class from leaving. */}
+        {/* Offered even while a student is unmarked, so that the others can be marked left. */}
         {canMarkLeft && (
           <TextButton {...getLabels('left')} onPress={() => void markSectionLeft(context, section)} />
         )}

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api/connection';
-import { OfflineBanner, Pill, TabHeader } from '../../components';
+import { Pill, TabHeader } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
 import { useAcademy } from '../../session/account';
 import { useIsLive } from '../../session/liveUpdates';
-import { getDayQueryOptions } from './dayQuery';
+import { getDayQueryOptions } from './status/dayQuery';
 
 type Props = { date: string };
 
@@ -27,8 +27,6 @@ export function HomeHeader({ date }: Props): ReactElement {
 
 /** A separate component, because `dataUpdatedAt` changes with every saved mark. */
 export function HomeOfflineBanner({ date }: Props): ReactElement {
-  const { utcOffset } = useAcademy();
-  const isOnline = useIsOnline();
   const { dataUpdatedAt } = useQuery({ ...getDayQueryOptions(date), enabled: false });
-  return <OfflineBanner isOffline={!isOnline} updatedAt={dataUpdatedAt} utcOffset={utcOffset} />;
+  return <OfflineBanner updatedAt={dataUpdatedAt} />;
 }

@@ -5,9 +5,9 @@ import { useModal } from '../../components';
 import { useToday } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { AttendanceList } from './AttendanceList';
-import { useAttendanceEvents } from './dayQuery';
-import type { RosterStudent } from './roster';
 import { StatusSheet } from './StatusSheet';
+import type { RosterStudent } from './roster';
+import { useAttendanceEvents } from './status/dayQuery';
 
 export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();

@@ -19,10 +19,10 @@ import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, sizes, spacing } from '../../theme';
 import { useOpenCompose } from '../compose/useOpenCompose';
-import { useDisplayedState } from './displayedState';
-import { markStudent, type DayContext } from './markActions';
 import type { RosterStudent } from './roster';
-import { STATUS_TRANSITIONS } from './statusRules';
+import { useDisplayedState } from './status/displayedState';
+import { markStudent, type DayContext } from './status/markActions';
+import { STATUS_TRANSITIONS } from './status/statusRules';
 
 type Props = { context: DayContext; student: RosterStudent; sheet: ModalController };
 

@@ -17,10 +17,10 @@ import {
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
-import { useDisplayedState } from './displayedState';
-import { markStudent, type DayContext } from './markActions';
 import type { RosterStudent } from './roster';
-import { getLikelyNextStatus } from './statusRules';
+import { useDisplayedState } from './status/displayedState';
+import { markStudent, type DayContext } from './status/markActions';
+import { getLikelyNextStatus } from './status/statusRules';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
 
@@ -75,7 +75,7 @@ export const StudentCard = memo(function StudentCard({
         >
           {!isCompact && <Avatar name={student.name} tone={statusAppearance[status].tone} />}
           <View style={styles.texts}>
-            {/* A middle ellipsis keeps the digits that tell namesakes apart. */}
+            {/* A middle ellipsis keeps the digits that distinguish equal names. */}
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
               {student.displayName}
             </Text>

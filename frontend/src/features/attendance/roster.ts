@@ -5,8 +5,8 @@ import type {
 } from '../../api/generated/types.gen';
 import { findDuplicates } from '../../rules/findDuplicates';
 import { appendLastDigits } from '../../rules/phone';
-import type { DisplayedStatuses } from './displayedState';
-import { isPresent } from './statusRules';
+import type { DisplayedStatuses } from './status/displayedState';
+import { isPresent } from './status/statusRules';
 
 /** A day without its statuses, so that marking a student does not change it. */
 type DayStructure = Pick<DayAttendanceResponse, 'classes' | 'sessions'> & {

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 
 import type { AttendanceScope, AttendanceStatus } from '../../api/generated/types.gen';
 import { createNameMatcher } from '../../rules/nameSearch';
-import { useDisplayedStatuses } from './displayedState';
 import { buildFlatRows, buildSectionRows, type ListRow } from './listRows';
 import type { Roster, RosterStudent } from './roster';
+import { useDisplayedStatuses } from './status/displayedState';
 
 type ListCriteria = { scope: AttendanceScope; status: AttendanceStatus | null; query: string };
 

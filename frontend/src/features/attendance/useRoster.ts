@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { listStudentsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { findDuplicates } from '../../rules/findDuplicates';
-import { getDayQueryOptions } from './dayQuery';
 import { buildRoster, selectDayStructure, type Roster } from './roster';
+import { getDayQueryOptions } from './status/dayQuery';
 
 type RosterResult = { roster: Roster | undefined; error: Error | null; refetch: () => Promise<void> };
 

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipientResponse } from '../../api/generated/types.gen';
-import { StatusPill, Text, Touchable, useIsStacked } from '../../components';
+import { CardRow, StatusPill, Text, Touchable, useIsCompact, useIsStacked } from '../../components';
 import { formatPhone } from '../../rules/phone';
 import { colors, spacing, tones } from '../../theme';
-import { CardRow } from '../recipients/CardRow';
-import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
 import { SourceBadge } from '../recipients/SourceBadge';
+import { formatRecipientLabel } from '../recipients/formatRecipientLabel';
 import { isOutcomeUncertain } from './batchRules';
-import { useIsCompact } from './useIsCompact';
 
 /** The name, number, source, status and failure reason of a recipient. */
 export function RecipientSummary({ recipient }: { recipient: RecipientResponse }): ReactElement {

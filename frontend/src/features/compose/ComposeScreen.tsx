@@ -4,25 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ensureOnline, useIsOnline } from '../../api/connection';
+import { ensureOnline } from '../../api/connection';
 import {
   BottomSheet,
   Button,
   ButtonRow,
   confirmAction,
-  OfflineBanner,
   Screen,
   showToast,
   TabHeader,
   TextButton,
   useModal,
 } from '../../components';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
 import { useAcademy } from '../../session/account';
 import { RecipientBar } from '../recipients/RecipientBar';
-import { useRecipientStore } from '../recipients/recipientStore';
+import { useRecipientStore } from '../recipients/draft/recipientStore';
 import { ScheduleForm } from './ScheduleForm';
-import { findDraftProblem } from './draftRules';
-import { discardDraft, hasMessageContent, useDraftStore } from './draftStore';
+import { findDraftProblem } from './draft/draftRules';
+import { discardDraft, hasMessageContent, useDraftStore } from './draft/draftStore';
 import type { BodyInputHandle } from './editor/BodyInput';
 import { EditorToolbar } from './editor/EditorToolbar';
 import { MessageEditor } from './editor/MessageEditor';
@@ -52,7 +52,6 @@ export function ComposeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const academy = useAcademy();
-  const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scheduleSheet = useModal();
   const bodyInputRef = useRef<BodyInputHandle>(null);
@@ -80,7 +79,7 @@ export function ComposeScreen(): ReactElement {
   return (
     <Screen
       isScrollable
-      banner={<OfflineBanner isOffline={!isOnline} />}
+      banner={<OfflineBanner />}
       header={<TabHeader title={t('compose.title')} action={<ClearButton />} />}
       footer={
         <>

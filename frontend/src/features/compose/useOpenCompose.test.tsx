@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
+import { pressButton } from '../../../dev/testing/actions';
 import { buildAddressee, buildStudent, TODAY } from '../../../dev/testing/builders';
 import { createFakeApi, FakeFailure } from '../../../dev/testing/fakeApi';
 import { advanceTime, renderWithProviders } from '../../../dev/testing/render';
 import { Button } from '../../components';
-import { useRecipientStore } from '../recipients/recipientStore';
-import { useDraftStore } from './draftStore';
+import { useRecipientStore } from '../recipients/draft/recipientStore';
+import { useDraftStore } from './draft/draftStore';
 import { useOpenCompose } from './useOpenCompose';
 
 const mockNavigate = jest.fn();
@@ -36,12 +37,8 @@ async function runAction(action: Action, api = createFakeApi()) {
   api.on('GET /students').reply([MINJI, YUNA, buildStudent({ name: 'Junho' })]);
   const { user, services } = await renderWithProviders(<OpenButton action={action} />, { api });
 
-  async function pressButton(name: string) {
-    await user.press(screen.getByRole('button', { name }));
-    await advanceTime(1000);
-  }
-  await pressButton('Open');
-  return { pressButton, services };
+  await pressButton(user, 'Open');
+  return { user, services };
 }
 
 function openAbsenceNotice(...studentIds: string[]) {
@@ -129,9 +126,9 @@ it.each([
   { answer: 'Replace', expectedBody: MESSAGE.body },
 ])('asks before replacing a draft, and honours "$answer"', async ({ answer, expectedBody }) => {
   useDraftStore.setState({ body: 'Unsent' });
-  const { pressButton } = await runAction(({ openMessage }) => openMessage(MESSAGE));
+  const { user } = await runAction(({ openMessage }) => openMessage(MESSAGE));
 
-  await pressButton(answer);
+  await pressButton(user, answer);
 
   expect(useDraftStore.getState().body).toBe(expectedBody);
 });

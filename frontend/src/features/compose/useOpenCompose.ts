@@ -10,11 +10,11 @@ import { confirmAction, showToast } from '../../components';
 import { toInstant } from '../../i18n/dates';
 import { useLanguage } from '../../i18n/language';
 import { useAcademy } from '../../session/account';
-import { convertStudentsToRecipients } from '../recipients/conversions';
-import type { DraftRecipient } from '../recipients/mergeRecipients';
-import { useRecipientStore } from '../recipients/recipientStore';
-import { createUploadedImage } from './draftImages';
-import { discardDraft, hasMessageContent, useDraftStore, type Draft } from './draftStore';
+import { convertStudentsToRecipients } from '../recipients/draft/conversions';
+import type { DraftRecipient } from '../recipients/draft/mergeRecipients';
+import { useRecipientStore } from '../recipients/draft/recipientStore';
+import { createUploadedImage } from './draft/draftImages';
+import { discardDraft, hasMessageContent, useDraftStore, type Draft } from './draft/draftStore';
 import { buildNotice, findAttendanceNotice, type NoticeStatus } from './notices/buildNotice';
 
 type StoredMessage = { body: string; title: string | null; imageKeys: readonly string[]; createdAt: string };

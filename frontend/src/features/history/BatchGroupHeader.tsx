@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BatchResponse } from '../../api/generated/types.gen';
-import { Text, TextButton, Touchable } from '../../components';
+import { CardRow, Text, TextButton, Touchable } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
 import { getSummaryLine } from '../batches/batchRules';
 import { useOpenCompose } from '../compose/useOpenCompose';
-import { CardRow } from '../recipients/CardRow';
 
 type Props = { batch: BatchResponse; isResendPending: boolean; onResend: (batch: BatchResponse) => void };
 

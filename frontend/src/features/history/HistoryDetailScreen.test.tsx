@@ -1,12 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
-import { TODAY } from '../../../dev/testing/builders';
+import { NO_STUDENT, TODAY } from '../../../dev/testing/builders';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const route = { name: 'HistoryDetail', params: { date: TODAY } } as const;
-const NO_STUDENT = { guardianIds: [], studentIds: [], studentNames: [] };
 
 async function renderDay() {
   const batchApi = createBatchApi();

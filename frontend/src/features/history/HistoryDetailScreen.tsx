@@ -6,12 +6,13 @@ import type { BatchResponse } from '../../api/generated/types.gen';
 import { BackHeader, Chip, ChipRow, EmptyState, Screen } from '../../components';
 import { useDateFormatter } from '../../i18n/dates';
 import type { RootScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
+import { QueryFallback } from '../../queryStates/QueryFallback';
+import { useQueryRefresh } from '../../queryStates/useQueryRefresh';
 import { useAcademy } from '../../session/account';
 import { spacing } from '../../theme';
-import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { getMonth } from '../batches/batchRules';
 import { useMonthBatches } from '../batches/useMonthBatches';
-import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { DayRecipientList } from './DayRecipientList';
 import { countByFilter, DAY_FILTERS, type DayFilter } from './historyRules';
 
@@ -47,7 +48,7 @@ export function HistoryDetailScreen({ route }: RootScreenProps<'HistoryDetail'>)
 
   return (
     <Screen
-      banner={<QueryOfflineBanner query={monthQuery} />}
+      banner={<OfflineBanner updatedAt={monthQuery.dataUpdatedAt} />}
       header={<BackHeader title={formatLongDate(date)} />}
       isScrollable={!monthQuery.data}
     >

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
 import { advanceTime, closeApp, createTestServices } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';

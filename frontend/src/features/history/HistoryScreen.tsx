@@ -6,15 +6,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { Card, EmptyState, Icon, listContentStyle, Screen, SectionHeader, TabHeader } from '../../components';
 import { toAcademyDate, useDateFormatter, useToday } from '../../i18n/dates';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
+import { QueryFallback } from '../../queryStates/QueryFallback';
+import { useQueryRefresh } from '../../queryStates/useQueryRefresh';
 import { useAcademy } from '../../session/account';
 import { colors, spacing } from '../../theme';
-import { getMonth, sumStatusCounts } from '../batches/batchRules';
 import { batchRowStyle, BatchSummary, getDeliveryDetails } from '../batches/BatchSummary';
-import { MonthCalendar } from '../batches/MonthCalendar';
-import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
 import { StatusCountBoxes } from '../batches/StatusCountBoxes';
+import { getMonth, sumStatusCounts } from '../batches/batchRules';
+import { MonthCalendar } from '../batches/calendar/MonthCalendar';
 import { useMonthBatches } from '../batches/useMonthBatches';
-import { useQueryRefresh } from '../batches/useQueryRefresh';
 import { createHistoryMarks, getLatestBatches } from './historyRules';
 
 type LatestBatchesProps = { monthBatches: BatchResponse[]; today: string };
@@ -65,7 +66,7 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen
-      banner={<QueryOfflineBanner query={monthQuery} />}
+      banner={<OfflineBanner updatedAt={monthQuery.dataUpdatedAt} />}
       header={<TabHeader title={t('common.tabs.history')} />}
       testID="history-screen"
     >

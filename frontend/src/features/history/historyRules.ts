@@ -9,7 +9,7 @@ import {
   sumRecipientCounts,
   sumStatusCounts,
 } from '../batches/batchRules';
-import type { DayMark } from '../batches/CalendarDay';
+import type { DayMark } from '../batches/calendar/CalendarDay';
 
 const LATEST_BATCH_COUNT = 20;
 export const DAY_FILTERS = ['all', ...COUNTED_STATUSES] as const;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
 import { TODAY } from '../../../dev/testing/builders';
 import { advanceTime } from '../../../dev/testing/render';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
 import { buildGuardian, buildStudent, TODAY } from '../../../dev/testing/builders';
 import { advanceTime } from '../../../dev/testing/render';
@@ -11,8 +11,8 @@ import type {
   RecipientResponse,
   StudentResponse,
 } from '../../api/generated/types.gen';
-import { useDraftStore } from '../compose/draftStore';
-import { useRecipientStore } from '../recipients/recipientStore';
+import { useDraftStore } from '../compose/draft/draftStore';
+import { useRecipientStore } from '../recipients/draft/recipientStore';
 
 const minji = buildStudent({ name: 'Minji', guardians: [buildGuardian({ phone: '+821055500111' })] });
 const hajun = buildStudent({ name: 'Hajun', guardians: [buildGuardian({ phone: '+821055500122' })] });

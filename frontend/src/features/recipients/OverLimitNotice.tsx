@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
-import { MAX_RECIPIENTS } from './mergeRecipients';
+import { MAX_RECIPIENTS } from './draft/mergeRecipients';
 
 type Props = { excessCount: number };
 

@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { getButton } from '../../../dev/testing/actions';
 import { buildGuardian, buildStudent } from '../../../dev/testing/builders';
-import { getButton } from '../../../dev/testing/queries';
 import { buildManualRecipients, getDraftRecipients } from '../../../dev/testing/recipients';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { convertStudentsToRecipients, createContactRecipient, createManualRecipient } from './conversions';
-import type { DraftRecipient } from './mergeRecipients';
-import { useRecipientStore } from './recipientStore';
+import {
+  convertStudentsToRecipients,
+  createContactRecipient,
+  createManualRecipient,
+} from './draft/conversions';
+import type { DraftRecipient } from './draft/mergeRecipients';
+import { useRecipientStore } from './draft/recipientStore';
 
 const PHONE = '+821023456789';
 

@@ -3,18 +3,17 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, RemovableChip, Text, TextButton, useScaledWidth } from '../../components';
+import { Card, Chip, RemovableChip, Text, TextButton, useIsCompact } from '../../components';
 import { colors, spacing } from '../../theme';
-import { countExcessRecipients } from './mergeRecipients';
 import { OverLimitNotice } from './OverLimitNotice';
-import { useRecipientStore } from './recipientStore';
 import { SourceButtons } from './SourceButtons';
-import { useLabelledRecipients } from './useLabelledRecipients';
+import { countExcessRecipients } from './draft/mergeRecipients';
+import { useRecipientStore } from './draft/recipientStore';
+import { useLabelledRecipients } from './draft/useLabelledRecipients';
 
 /** Includes the "+N more" chip. */
 const MAX_CHIP_COUNT = 4;
-/** Below this width each chip takes a line, and four would push the editor off the screen. */
-const MIN_REGULAR_WIDTH = 350;
+/** In a compact window each chip takes a line, and four would push the editor off the screen. */
 const COMPACT_MAX_CHIP_COUNT = 2;
 
 /** Memoized, so that a keystroke in the message body renders no chip. */
@@ -25,7 +24,7 @@ export const RecipientBar = memo(function RecipientBar(): ReactElement {
   const mergedCount = useRecipientStore((state) => state.entries.length - state.recipients.length);
   const removeRecipients = useRecipientStore((state) => state.removeRecipients);
 
-  const maxChipCount = useScaledWidth() < MIN_REGULAR_WIDTH ? COMPACT_MAX_CHIP_COUNT : MAX_CHIP_COUNT;
+  const maxChipCount = useIsCompact() ? COMPACT_MAX_CHIP_COUNT : MAX_CHIP_COUNT;
 
   const isEmpty = recipients.length === 0;
   // The last recipients are the visible ones, so that a number shows up as soon as it is added.

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, showToast, useModal, useScaledWidth } from '../../components';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
-import { NumberSheet } from './NumberSheet';
+import { NumberSheet } from './numbers/NumberSheet';
 
 /** On a narrower screen the three buttons fit in one row only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 375;

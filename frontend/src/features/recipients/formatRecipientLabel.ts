@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatPhone } from '../../rules/phone';
-import type { DraftRecipient } from './mergeRecipients';
+import type { DraftRecipient } from './draft/mergeRecipients';
 
 type LabelFields = Pick<DraftRecipient, 'phone' | 'name' | 'studentNames'>;
 

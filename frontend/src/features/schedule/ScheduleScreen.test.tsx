@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';

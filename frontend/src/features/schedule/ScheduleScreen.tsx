@@ -6,18 +6,19 @@ import { useTranslation } from 'react-i18next';
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { Button, listContentStyle, Screen, SectionHeader, TabHeader, TextButton } from '../../components';
 import { useDateFormatter, useToday } from '../../i18n/dates';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
+import { QueryFallback } from '../../queryStates/QueryFallback';
+import { useQueryRefresh } from '../../queryStates/useQueryRefresh';
 import { useAcademy } from '../../session/account';
 import { getMonth, isCancellable } from '../batches/batchRules';
-import { MonthCalendar } from '../batches/MonthCalendar';
-import { QueryFallback, QueryOfflineBanner } from '../batches/QueryStates';
+import { MonthCalendar } from '../batches/calendar/MonthCalendar';
+import { CancelSummarySheet } from '../batches/cancel/CancelSummarySheet';
+import { useCancelBatches } from '../batches/cancel/useCancelBatches';
 import { useMonthBatches } from '../batches/useMonthBatches';
-import { useQueryRefresh } from '../batches/useQueryRefresh';
-import { CancelSummarySheet } from './CancelSummarySheet';
 import { EmptyDay } from './EmptyDay';
 import { ScheduledBatchCard } from './ScheduledBatchCard';
 import { createScheduleMarks, wasScheduled } from './scheduleRules';
 import { useBatchSelection, type BatchSelection } from './useBatchSelection';
-import { useCancelBatches } from './useCancelBatches';
 
 type SelectionProps = { selection: BatchSelection; selectableBatches: BatchResponse[] };
 
@@ -73,7 +74,7 @@ export function ScheduleScreen(): ReactElement {
 
   return (
     <Screen
-      banner={<QueryOfflineBanner query={monthQuery} />}
+      banner={<OfflineBanner updatedAt={monthQuery.dataUpdatedAt} />}
       header={<ScheduleHeader selection={selection} selectableBatches={selectableBatches} />}
       footer={
         selection.isSelecting && (

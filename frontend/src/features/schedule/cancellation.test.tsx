@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/batchActions';
+import { emitBatchEvent, pressButton, setConnected } from '../../../dev/testing/actions';
 import { createBatchApi } from '../../../dev/testing/batchApi';
 import { advanceTime } from '../../../dev/testing/render';
 import { renderApp } from '../../../dev/testing/renderApp';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { BatchResponse } from '../../api/generated/types.gen';
 import { colors } from '../../theme';
 import { hasStarted, isCancellable } from '../batches/batchRules';
-import type { DayMark } from '../batches/CalendarDay';
+import type { DayMark } from '../batches/calendar/CalendarDay';
 
 /** A scheduled batch stays listed after it starts or is cancelled. An immediate send is only in History. */
 export function wasScheduled(batch: BatchResponse): boolean {

@@ -2,18 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import appConfig from '../../../app.json';
-import { useIsOnline } from '../../api/connection';
-import {
-  Button,
-  confirmAction,
-  OfflineBanner,
-  Row,
-  RowGroup,
-  Screen,
-  TabHeader,
-  useModal,
-} from '../../components';
+import { Button, confirmAction, Row, RowGroup, Screen, TabHeader, useModal } from '../../components';
 import { useLanguage } from '../../i18n/language';
+import { OfflineBanner } from '../../queryStates/OfflineBanner';
 import { useServices } from '../../services';
 import { signOut } from '../../session/lifecycle';
 import { AcademySettings } from './AcademySettings';
@@ -23,7 +14,6 @@ import { ProfileCard } from './ProfileCard';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const isOnline = useIsOnline();
   const language = useLanguage();
   const languageSheet = useModal();
 
@@ -40,11 +30,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      isScrollable
-      banner={<OfflineBanner isOffline={!isOnline} />}
-      header={<TabHeader title={t('settings.title')} />}
-    >
+    <Screen isScrollable banner={<OfflineBanner />} header={<TabHeader title={t('settings.title')} />}>
       <ProfileCard />
       <AcademySettings />
       <RowGroup title={t('settings.app.title')}>

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { inputTextStyle } from '../../../components';
 import { colors, typography } from '../../../theme';
-import { setDraftBody, useDraftStore } from '../draftStore';
+import { setDraftBody, useDraftStore } from '../draft/draftStore';
 
 type Selection = { start: number; end: number };
 

@@ -7,8 +7,8 @@ import { MAX_IMAGE_COUNT } from '../../../rules/message';
 import { useServices } from '../../../services';
 import { useAcademy } from '../../../session/account';
 import { colors, radii, spacing } from '../../../theme';
-import { retryFailedUploads } from '../draftImages';
-import { useDraftStore } from '../draftStore';
+import { retryFailedUploads } from '../draft/draftImages';
+import { useDraftStore } from '../draft/draftStore';
 import { Thumbnail, THUMBNAIL_SIZE } from './Thumbnail';
 import { usePhotoPicker } from './usePhotoPicker';
 

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable } from '../../../components';
 import { colors, radii, spacing } from '../../../theme';
-import { getImageSource, removeImage } from '../draftImages';
-import type { DraftImage } from '../draftStore';
 import { MessageImage } from '../MessageImage';
+import { getImageSource, removeImage } from '../draft/draftImages';
+import type { DraftImage } from '../draft/draftStore';
 
 export const THUMBNAIL_SIZE = 58;
 const BADGE_SIZE = 22;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import type { MessageClassification } from '../../../rules/message';
-import { useRecipientStore } from '../../recipients/recipientStore';
-import { classifyDraft, findLongestNames } from '../draftRules';
-import { useDraftStore } from '../draftStore';
+import { useRecipientStore } from '../../recipients/draft/recipientStore';
+import { classifyDraft, findLongestNames } from '../draft/draftRules';
+import { useDraftStore } from '../draft/draftStore';
 
 export function useDraftClassification(): MessageClassification {
   const draft = useDraftStore();

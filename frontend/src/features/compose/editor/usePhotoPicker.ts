@@ -6,8 +6,8 @@ import { showErrorToast } from '../../../api/errors';
 import { showToast } from '../../../components';
 import { MAX_IMAGE_COUNT } from '../../../rules/message';
 import { useServices } from '../../../services';
-import { attachPhotos } from '../draftImages';
-import { useDraftStore } from '../draftStore';
+import { attachPhotos } from '../draft/draftImages';
+import { useDraftStore } from '../draft/draftStore';
 
 const SUPPORTED_MIME_TYPES = ['image/jpeg', 'image/jpg', 'image/png', 'image/heic', 'image/heif'];
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Chip, ChipRow, useModal } from '../../../components';
-import { useDraftStore } from '../draftStore';
+import { useDraftStore } from '../draft/draftStore';
 import { NoticeForm } from './NoticeForm';
 import { NOTICE_KINDS, type NoticeKind, type NoticeText } from './buildNotice';
 

@@ -8,10 +8,10 @@ import { Button, SegmentedControl } from '../../../components';
 import { useLanguage } from '../../../i18n/language';
 import { useAcademy } from '../../../session/account';
 import { spacing } from '../../../theme';
-import { useDraftStore } from '../draftStore';
 import { MessageBubble } from '../MessageBubble';
-import { buildNotice, type NoticeInput, type NoticeKind, type NoticeText } from './buildNotice';
+import { useDraftStore } from '../draft/draftStore';
 import { NoticeFields } from './NoticeFields';
+import { buildNotice, type NoticeInput, type NoticeKind, type NoticeText } from './buildNotice';
 
 type Props = { kind: NoticeKind; onSubmit: (notice: NoticeText) => void };
 

@@ -4,7 +4,7 @@ import { buildAddressee } from '../../../../dev/testing/builders';
 import { getBodyInput, renderCompose, renderReview } from '../../../../dev/testing/compose';
 import { buildMathStudent, createAttendanceApi } from '../../../../dev/testing/home';
 import type { AttendanceStatus } from '../../../api/generated/types.gen';
-import type { Draft } from '../draftStore';
+import type { Draft } from '../draft/draftStore';
 import { buildNotice, type NoticeStatus } from './buildNotice';
 
 const MINJI = buildAddressee({ studentNames: ['Minji'] });

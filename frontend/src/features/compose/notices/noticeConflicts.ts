@@ -1,7 +1,7 @@
 import { getAttendance } from '../../../api/generated/sdk.gen';
 import type { AttendanceStatus, DayAttendanceResponse } from '../../../api/generated/types.gen';
 import { combineDateAndTime, toAcademyDate } from '../../../i18n/dates';
-import type { Draft } from '../draftStore';
+import type { Draft } from '../draft/draftStore';
 import { containsNoticeDate, type NoticeStatus } from './buildNotice';
 
 /** A student for whom the saved attendance does not support an attendance notice. */

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, RowGroup, StatusPill } from '../../../components';
-import { useRecipientStore } from '../../recipients/recipientStore';
-import { useDraftStore } from '../draftStore';
+import { useRecipientStore } from '../../recipients/draft/recipientStore';
 import { MessageBubble } from '../MessageBubble';
+import { useDraftStore } from '../draft/draftStore';
 import type { NoticeConflict } from '../notices/noticeConflicts';
 
 type Props = { conflicts: readonly NoticeConflict[] };

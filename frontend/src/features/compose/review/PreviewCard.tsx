@@ -7,9 +7,9 @@ import { Card, IconButton, Notice, Text } from '../../../components';
 import { hasPlaceholder, renderBody } from '../../../rules/message';
 import { colors, spacing } from '../../../theme';
 import { formatRecipientLabel } from '../../recipients/formatRecipientLabel';
-import { getImageSource } from '../draftImages';
-import { useDraftStore } from '../draftStore';
 import { MessageBubble } from '../MessageBubble';
+import { getImageSource } from '../draft/draftImages';
+import { useDraftStore } from '../draft/draftStore';
 
 type Props = { preview: BatchPreviewResponse };
 

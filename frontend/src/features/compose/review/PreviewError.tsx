@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { getApiError, getErrorMessage, isRetryableError } from '../../../api/errors';
 import { EmptyState, ErrorState } from '../../../components';
 import { useServices } from '../../../services';
-import { useRecipientStore } from '../../recipients/recipientStore';
-import { reuploadImages } from '../draftImages';
-import { containsAnyCharacter, removeCharacters } from '../draftRules';
-import { useDraftStore } from '../draftStore';
+import { useRecipientStore } from '../../recipients/draft/recipientStore';
+import { reuploadImages } from '../draft/draftImages';
+import { containsAnyCharacter, removeCharacters } from '../draft/draftRules';
+import { useDraftStore } from '../draft/draftStore';
 import { formatNameList } from './formatNameList';
 
 type Props = { error: Error; onRetry: () => void; onChangeTime: () => void };

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import type { DraftRecipient } from '../../recipients/draft/mergeRecipients';
 import { formatRecipientLabel } from '../../recipients/formatRecipientLabel';
-import type { DraftRecipient } from '../../recipients/mergeRecipients';
 
 export const SHORT_NAME_LIST_LENGTH = 3;
 

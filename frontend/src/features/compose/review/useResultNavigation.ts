@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { getApiError } from '../../../api/errors';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { discardDraft, renewIdempotencyKey } from '../draftStore';
+import { discardDraft, renewIdempotencyKey } from '../draft/draftStore';
 import type { SentBatch } from './useSendBatch';
 
 type ReviewState = { isSending: boolean; sentBatch: SentBatch | undefined; errors: (Error | null)[] };

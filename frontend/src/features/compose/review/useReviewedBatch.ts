@@ -5,10 +5,10 @@ import { getApiError } from '../../../api/errors';
 import { previewBatch } from '../../../api/generated/sdk.gen';
 import type { BatchPreviewResponse, BatchRequest } from '../../../api/generated/types.gen';
 import { useAcademy } from '../../../session/account';
-import { convertToRequestRecipients } from '../../recipients/conversions';
-import { useRecipientStore } from '../../recipients/recipientStore';
-import { classifyDraft, findLongestNames, getEffectiveTitle } from '../draftRules';
-import { useDraftStore } from '../draftStore';
+import { convertToRequestRecipients } from '../../recipients/draft/conversions';
+import { useRecipientStore } from '../../recipients/draft/recipientStore';
+import { classifyDraft, findLongestNames, getEffectiveTitle } from '../draft/draftRules';
+import { useDraftStore } from '../draft/draftStore';
 import { fetchNoticeConflicts, type NoticeConflict } from '../notices/noticeConflicts';
 
 /** A request and the server's preview of it. */

@@ -5,7 +5,7 @@ import { getBodyInput, renderReview } from '../../../../dev/testing/compose';
 import type { FakeApi } from '../../../../dev/testing/fakeApi';
 import { advanceTime } from '../../../../dev/testing/render';
 import type { BatchPreviewResponse } from '../../../api/generated/types.gen';
-import { useDraftStore } from '../draftStore';
+import { useDraftStore } from '../draft/draftStore';
 
 const CONFIRM = 'Send to 1 recipient';
 const BODY = 'Hello [Student] parent';

@@ -8,7 +8,7 @@ import { getBatchQueryKey } from '../../../api/generated/@tanstack/react-query.g
 import { createBatch } from '../../../api/generated/sdk.gen';
 import { invalidateBatchQueries } from '../../../api/queryClient';
 import { hideToast } from '../../../components';
-import { useDraftStore } from '../draftStore';
+import { useDraftStore } from '../draft/draftStore';
 import type { PreviewedRequest } from './useReviewedBatch';
 
 /** `reviewedScheduledAt` is null for an immediate send. */

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackHeader, Screen } from '../../../components';
 import { spacing } from '../../../theme';
-import { createContactRecipient } from '../conversions';
-import type { DraftRecipient } from '../mergeRecipients';
-import { createPersonMatcher } from '../personSearch';
-import { PickerFooter } from '../PickerFooter';
-import { useRecipientStore } from '../recipientStore';
 import { SearchableList } from '../SearchableList';
-import type { ContactOption } from './contactOptions';
+import { createContactRecipient } from '../draft/conversions';
+import type { DraftRecipient } from '../draft/mergeRecipients';
+import { useRecipientStore } from '../draft/recipientStore';
+import { createPersonMatcher } from '../personSearch';
+import { PickerFooter } from '../picker/PickerFooter';
 import { ContactRow } from './ContactRow';
+import type { ContactOption } from './contactOptions';
 
 type Props = { options: ContactOption[]; notice: ReactNode };
 

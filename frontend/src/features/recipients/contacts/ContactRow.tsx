@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardRow } from '../CardRow';
-import { CheckboxRow } from '../CheckboxRow';
+import { CardRow } from '../../../components';
+import { CheckboxRow } from '../picker/CheckboxRow';
 import type { ContactOption } from './contactOptions';
 
 type Props = {

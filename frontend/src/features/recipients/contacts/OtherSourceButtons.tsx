@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, useModal } from '../../../components';
-import { NumberSheet } from '../NumberSheet';
+import { NumberSheet } from '../numbers/NumberSheet';
 
 /** Offers the other two recipient sources where the address book is unavailable or empty. */
 export function OtherSourceButtons(): ReactElement {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StudentResponse } from '../../../api/generated/types.gen';
-import { Checkbox, Icon, Text, Touchable } from '../../../components';
+import { CardRow, Checkbox, Icon, Text, Touchable } from '../../../components';
 import { colors, spacing, tones } from '../../../theme';
-import { CardRow } from '../CardRow';
 import type { StudentGroup } from './guardianRows';
 import type { SelectionState } from './guardianSelection';
 

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StudentResponse } from '../../../api/generated/types.gen';
-import { CardRow } from '../CardRow';
-import { CheckboxRow } from '../CheckboxRow';
+import { CardRow } from '../../../components';
+import { CheckboxRow } from '../picker/CheckboxRow';
 import type { SelectionState } from './guardianSelection';
 
 type Props = {

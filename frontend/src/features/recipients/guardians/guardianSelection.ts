@@ -1,7 +1,7 @@
 import type { StudentResponse } from '../../../api/generated/types.gen';
 import { appendLastDigits } from '../../../rules/phone';
-import { convertStudentsToRecipients } from '../conversions';
-import type { DraftRecipient } from '../mergeRecipients';
+import { convertStudentsToRecipients } from '../draft/conversions';
+import type { DraftRecipient } from '../draft/mergeRecipients';
 
 /** Guardian ids, not student ids: removing one parent's chip leaves the student partly selected. */
 export type GuardianSelection = ReadonlySet<string>;
