@@ -25,7 +25,6 @@ type Props = {
   icon?: IconName;
   isLoading?: boolean;
   disabled?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -38,7 +37,6 @@ export function Button({
   icon,
   isLoading = false,
   disabled = false,
-  accessibilityLabel = label,
   style,
   testID,
 }: Props): ReactElement {
@@ -47,7 +45,7 @@ export function Button({
   const isIconVisible = !useIsStacked() && !isLoading;
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       hitSlop={isLarge ? undefined : spacing.xs}
