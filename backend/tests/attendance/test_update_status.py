@@ -136,3 +136,14 @@ def test_today_is_the_academy_date_while_utc_is_still_on_yesterday(client, stude
     set_time("2027-01-11T08:30:00+09:00")
 
     assert put_status(client, student, "arrived").status_code == 200
+
+
+def test_valid_move_never_fails_while_colleagues_mark_the_same_student(client, student):
+    moves = [("notPresent", "arrived"), ("arrived", "notPresent")] * 100
+
+    with ThreadPoolExecutor(8) as executor:
+        responses = executor.map(
+            lambda move: put_status(client, student, move[1], previousStatus=move[0]), moves
+        )
+
+    assert {response.status_code for response in responses} == {200}

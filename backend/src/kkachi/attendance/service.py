@@ -45,7 +45,10 @@ def update_status(
         return written_records[0]
 
     [record] = get_records(session, academy_id=staff.academy_id, day=update.date, student_ids={student_id})
-    if record.status != update.status:
+    # A valid move from `previous_status` wrote nothing only because it repeated the stored status, even if a
+    # colleague has changed that status since.
+    is_valid_move = update.previous_status is not None and bool(stored_statuses)
+    if not is_valid_move and record.status != update.status:
         raise rules.build_transition_error(update.previous_status or record.status, update.status)
     return record
 
