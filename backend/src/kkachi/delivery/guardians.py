@@ -3,30 +3,20 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import any_, func, select
 
 from kkachi.batches.message import render_body
 from kkachi.batches.models import Recipient
 from kkachi.roster.models import Guardian, Student
 
-CURRENT_STUDENT_IDS_QUERY = (
+# The students of the outer query's recipient who are active and still have a guardian with its number.
+CURRENT_STUDENT_IDS = func.array(
     select(Student.id)
     .join(Guardian)
-    .where(
-        Student.id == any_(bindparam("student_ids", type_=ARRAY(Uuid))),
-        Student.active,
-        Guardian.phone == bindparam("phone"),
-    )
+    .where(Student.id == any_(Recipient.student_ids), Student.active, Guardian.phone == Recipient.phone)
+    .correlate(Recipient)
+    .scalar_subquery()
 )
-
-
-def list_current_student_ids(session: Session, recipient: Recipient) -> Collection[UUID]:
-    """Return the students of `recipient` who are active and still have a guardian with its number."""
-    if not recipient.student_ids:
-        return []
-    parameters = {"phone": recipient.phone, "student_ids": recipient.student_ids}
-    return session.connection().scalars(CURRENT_STUDENT_IDS_QUERY, parameters).all()
 
 
 def remove_former_students(recipient: Recipient, current_student_ids: Collection[UUID]) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, joinedload, load_only
 
 from kkachi.batches.models import FailReason, MessageBatch, Recipient, RecipientStatus
 from kkachi.delivery.failures import sanitize_detail
+from kkachi.delivery.guardians import CURRENT_STUDENT_IDS
 from kkachi.delivery.rules import RETRY_TIMEOUT, get_retry_delay
 
 IS_DUE = Recipient.next_attempt_at <= bindparam("now")
@@ -36,7 +37,7 @@ DUE_RECIPIENTS_QUERY = (
 )
 # These run once per text, so they are built once and bypass the ORM. With the limit as a parameter,
 # PostgreSQL would plan the query again for each text.
-NEXT_DUE_RECIPIENT_QUERY = DUE_RECIPIENTS_QUERY.limit(literal_column("1"))
+NEXT_DUE_RECIPIENT_QUERY = DUE_RECIPIENTS_QUERY.add_columns(CURRENT_STUDENT_IDS).limit(literal_column("1"))
 UPDATE_RECIPIENT = update(Recipient).where(Recipient.id == bindparam("recipient_id"))
 MARK_SUBMITTED = UPDATE_RECIPIENT.values(
     provider_message_id=bindparam("message_id"),
@@ -55,8 +56,10 @@ def count_due_recipients(session: Session, *, limit: int, now: datetime) -> int:
     return session.execute(select(func.count()).select_from(due_ids), {"now": now}).scalar_one()
 
 
-def lock_next_due_recipient(session: Session, *, now: datetime) -> Recipient | None:
-    return session.scalar(NEXT_DUE_RECIPIENT_QUERY, {"now": now})
+def lock_next_due_recipient(session: Session, *, now: datetime) -> tuple[Recipient, list[UUID]] | None:
+    """Return the recipient with its `CURRENT_STUDENT_IDS`."""
+    row = session.execute(NEXT_DUE_RECIPIENT_QUERY, {"now": now}).first()
+    return (row[0], row[1]) if row else None
 
 
 def lock_due_recipients(session: Session, *, limit: int, now: datetime) -> Sequence[Recipient]:
@@ -69,8 +72,10 @@ def mark_submitted(session: Session, *, recipient_id: UUID, message_id: str, now
 
 
 def mark_accepted(session: Session, *, recipient_id: UUID, counts_as_sent: bool, now: datetime) -> None:
+    """Call this directly after a commit. Autocommit saves the two round trips of BEGIN and COMMIT."""
     statement = MARK_ACCEPTED_AND_SENT if counts_as_sent else MARK_ACCEPTED
-    session.connection().execute(statement, {"recipient_id": recipient_id, "now": now})
+    connection = session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    connection.execute(statement, {"recipient_id": recipient_id, "now": now})
 
 
 def set_outcome(

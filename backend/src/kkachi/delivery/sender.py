@@ -17,7 +17,7 @@ from kkachi.batches.models import FailReason, MessageType, Recipient, RecipientS
 from kkachi.clock import get_current_time
 from kkachi.delivery import queue
 from kkachi.delivery.failures import sanitize_detail
-from kkachi.delivery.guardians import list_current_student_ids, remove_former_students
+from kkachi.delivery.guardians import remove_former_students
 from kkachi.delivery.jobs import TEXTS_PER_SENDER
 from kkachi.delivery.mail import generate_message_id
 from kkachi.delivery.progress import record_progress
@@ -61,24 +61,27 @@ def handle_due_recipients(
 ) -> Sequence[Recipient]:
     recipients: list[Recipient] = []
     while len(recipients) < TEXTS_PER_SENDER and provider.is_connected and not stop_event.is_set():
-        recipient = queue.lock_next_due_recipient(session, now=get_current_time())
-        if recipient is None:
+        due_row = queue.lock_next_due_recipient(session, now=get_current_time())
+        if due_row is None:
             break
-        handle_recipient(session, provider, settings, recipient)
+        recipient, current_student_ids = due_row
+        handle_recipient(session, provider, settings, recipient, current_student_ids)
         session.commit()
         recipients.append(recipient)
     return recipients
 
 
 def handle_recipient(
-    session: Session, provider: MessageProvider, settings: GatewaySettings, recipient: Recipient
+    session: Session,
+    provider: MessageProvider,
+    settings: GatewaySettings,
+    recipient: Recipient,
+    current_student_ids: Collection[UUID],
 ) -> None:
     now = get_current_time()
     if resume_time := find_resume_time(recipient.batch.academy, now=now):
         queue.pause_batch(session, batch_id=recipient.batch_id, resume_time=resume_time)
-        return
-    current_student_ids = list_current_student_ids(session, recipient)
-    if fail_reason := find_rule_violation(recipient, current_student_ids):
+    elif fail_reason := find_rule_violation(recipient, current_student_ids):
         queue.set_outcome(recipient, fail_reason=fail_reason, now=now)
     else:
         remove_former_students(recipient, current_student_ids)
