@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radii, sizes, typography } from '../theme';
+import { colors, sizes, typography } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { inputFrame } from './inputFrame';
 import { inputTextStyle } from './TextField';
 
 type Props = { value: string; onChangeText: (value: string) => void; placeholder: string };
@@ -44,16 +45,7 @@ export function SearchField({ value, onChangeText, placeholder }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingLeft: 14,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.input,
-    backgroundColor: colors.cardBackground,
-  },
+  frame: { ...inputFrame, backgroundColor: colors.cardBackground },
   focused: { borderColor: colors.action },
   input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, fontSize: typography.body.fontSize },
 });

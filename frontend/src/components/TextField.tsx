@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, typography } from '../theme';
+import { colors, sizes, spacing, tones, typography } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { inputFrame } from './inputFrame';
 import { Text } from './Text';
 
 type Props = TextInputProps & {
@@ -67,16 +68,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingLeft: 14,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.input,
-    backgroundColor: colors.screenBackground,
-  },
+  frame: { ...inputFrame, backgroundColor: colors.screenBackground },
   focused: { borderColor: colors.action, backgroundColor: colors.cardBackground },
   invalid: { borderColor: tones.danger.foreground },
   // No lineHeight: on iOS it moves a single-line input's text off centre.
