@@ -35,8 +35,8 @@ DUE_RECIPIENTS_QUERY = (
     .with_for_update(of=Recipient, skip_locked=True)
     .execution_options(populate_existing=True)
 )
-# These run once per text, so they are built once and bypass the ORM. With the limit as a parameter,
-# PostgreSQL would plan the query again for each text.
+# These run once per text, so they are built once, and the updates bypass the ORM. With the limit as a
+# parameter, PostgreSQL would plan the query again for each text.
 NEXT_DUE_RECIPIENT_QUERY = DUE_RECIPIENTS_QUERY.add_columns(CURRENT_STUDENT_IDS).limit(literal_column("1"))
 UPDATE_RECIPIENT = update(Recipient).where(Recipient.id == bindparam("recipient_id"))
 MARK_SUBMITTED = UPDATE_RECIPIENT.values(
